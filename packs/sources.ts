@@ -1,0 +1,25 @@
+import { existsSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+export const PROJECT_ROOT = path.resolve(__dirname, '..');
+
+/** A corner of the Cumberland Mountains, so that a bare clone has something to show. */
+export const SAMPLE_SOURCES = path.join(PROJECT_ROOT, 'packs', 'sample');
+
+const SHARED_SOURCES = path.resolve(PROJECT_ROOT, '../shared/data/sources');
+
+/** The option, else `$MOUNTAIN_SOURCES`, else `../shared/data/sources`, else the embedded sample. */
+export function resolveSources(option?: string): {
+  dir: string;
+  isSample: boolean;
+} {
+  const dir = path.resolve(
+    option ||
+      process.env.MOUNTAIN_SOURCES ||
+      (existsSync(SHARED_SOURCES) ? SHARED_SOURCES : SAMPLE_SOURCES),
+  );
+  if (!statSync(dir, { throwIfNoEntry: false })?.isDirectory()) {
+    throw new Error(`The sources folder ${dir} does not exist`);
+  }
+  return { dir, isSample: dir === SAMPLE_SOURCES };
+}
