@@ -55,12 +55,14 @@ export const HEADING_FONT = 'Comfortaa-Bold';
 
 export const textSize = {
   small: 12,
+  label: 14,
   body: 16,
   title: 24,
   display: 28,
 } as const;
 
-export const space = { s: 8, m: 16, l: 24, xl: 32 } as const;
+/** `gutter` lies between floating controls, and between them and the edge. */
+export const space = { s: 8, gutter: 12, m: 16, l: 24, xl: 32 } as const;
 
 export const radius = { control: 12, card: 16, pill: 999 } as const;
 

@@ -1,0 +1,85 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { themed, touchFeedback, useTheme } from '../../styles/theme';
+import { space } from '../../styles/tokens';
+import { AppText } from './AppText';
+
+interface ListRowProps {
+  title: string;
+  detail?: string;
+  icon?: LucideIcon;
+  /** Without it the row is plain text. */
+  onPress?(): void;
+  testID?: string;
+  /** Beside the row's target, so it may be a control of its own. */
+  trailing?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  detail,
+  icon: Icon,
+  onPress,
+  testID,
+  trailing,
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const { palette } = useTheme();
+  const content = (
+    <>
+      {Icon && <Icon size={22} color={palette.accentText} />}
+      <View style={styles.texts}>
+        <AppText variant="heading" numberOfLines={2}>
+          {title}
+        </AppText>
+        {!!detail && (
+          <AppText variant="label" tone="secondary" style={styles.detail}>
+            {detail}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Pressable
+          role="button"
+          aria-label={detail ? `${title}, ${detail}` : title}
+          testID={testID}
+          onPress={onPress}
+          style={({ pressed }) => [styles.main, touchFeedback(pressed)]}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View testID={testID} style={styles.main}>
+          {content}
+        </View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = themed(palette => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    marginHorizontal: space.m,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.border,
+  },
+  main: {
+    flex: 1,
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingVertical: space.s,
+  },
+  texts: { flex: 1 },
+  detail: { fontWeight: '400' },
+}));

@@ -1,0 +1,34 @@
+import {
+  createNavigationContainerRef,
+  useNavigation,
+} from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { useSyncExternalStore } from 'react';
+
+export type RouteParams = {
+  View: undefined;
+  Search: undefined;
+};
+
+export type AppNavigation = NativeStackNavigationProp<RouteParams>;
+
+/** Lets the providers, which sit above the navigator, see and steer it. */
+export const navigationRef = createNavigationContainerRef<RouteParams>();
+
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<AppNavigation>();
+}
+
+function onRouteChange(listener: () => void): () => void {
+  return navigationRef.addListener('state', listener);
+}
+
+function isViewOnTop(): boolean {
+  const route = navigationRef.isReady() && navigationRef.getCurrentRoute();
+  return !route || route.name === 'View';
+}
+
+/** Whether the 3D View is the screen in front. */
+export function useViewOnTop(): boolean {
+  return useSyncExternalStore(onRouteChange, isViewOnTop);
+}
