@@ -16,3 +16,30 @@ export type Input =
   /** Sets the correction that dragging makes in sensor mode. */
   | { type: 'compassOffset'; offsetDeg: number }
   | { type: 'look'; look: Partial<Look>; animate: boolean };
+
+function allFinite(...values: unknown[]): boolean {
+  return values.every(Number.isFinite);
+}
+
+/** Gesture libraries report NaN for fingers that coincide; one would spoil the view for good. */
+export function isWellFormed(input: Input): boolean {
+  switch (input.type) {
+    case 'drag':
+      return allFinite(input.at.x, input.at.y, input.speed.x, input.speed.y);
+    case 'pinch':
+      return allFinite(input.at.x, input.at.y, Math.log(input.scale));
+    case 'zoomBy':
+      return allFinite(
+        Math.log(input.factor),
+        ...Object.values(input.at ?? {}),
+      );
+    case 'turnBy':
+      return allFinite(input.right, input.up);
+    case 'attitude':
+      return allFinite(input.smoothing, ...Object.values(input.attitude ?? {}));
+    case 'compassOffset':
+      return allFinite(input.offsetDeg);
+    case 'look':
+      return allFinite(...Object.values(input.look).map(deg => deg ?? 0));
+  }
+}
