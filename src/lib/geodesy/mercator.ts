@@ -1,5 +1,11 @@
 import { clamp } from '../maths';
-import { EARTH_RADIUS_M, RAD_PER_DEG, wrap180, type LatLon } from './earth';
+import {
+  distanceM,
+  EARTH_RADIUS_M,
+  RAD_PER_DEG,
+  wrap180,
+  type LatLon,
+} from './earth';
 
 export interface TileId {
   z: number;
@@ -67,4 +73,18 @@ export function tileBounds({ z, x, y }: TileId): Bounds {
 
 export function tileCentre({ z, x, y }: TileId): LatLon {
   return fromMercator((x + 0.5) / 2 ** z, (y + 0.5) / 2 ** z);
+}
+
+/** No part of the tile is further than this from its centre. */
+export function tileRadiusM(tile: TileId): number {
+  return (0.75 * worldWidthM(tileCentre(tile).lat)) / 2 ** tile.z;
+}
+
+/** Whether any part of a tile may lie within `reachM` of a point. */
+export function tileIsWithin(
+  tile: TileId,
+  of: LatLon,
+  reachM: number,
+): boolean {
+  return distanceM(of, tileCentre(tile)) < reachM + tileRadiusM(tile);
 }
