@@ -1,0 +1,145 @@
+import type { Camera, ScreenRect } from '../camera/look';
+import { distanceM, type GeoPoint } from '../geodesy/earth';
+import type { Outlook } from '../sightlines/sight';
+import { arrange, type ShownLabel } from './arrange';
+import { Captions, type MeasureText, type Wording } from './caption';
+import { chartFor, type Chart } from './chart';
+import { planLabels, type Plan } from './plan';
+import type { Subject } from './subject';
+import { compassPoints, placesIn, userAt, worthNaming } from './subjects';
+
+export interface LabelSettings extends Wording {
+  compassPoints: string[];
+  userCaption: string;
+  keepClear: ScreenRect[];
+}
+
+const DEFAULT_SETTINGS: LabelSettings = {
+  units: 'metric',
+  language: 'en',
+  fontScale: 1,
+  compassPoints: [],
+  userCaption: '',
+  keepClear: [],
+};
+
+/** An eye that moves further than this between two outlooks has jumped. */
+const MAX_STRIDE_M = 1_000;
+
+function wordsOf(settings: LabelSettings): string {
+  const { units, language, fontScale, userCaption } = settings;
+  return [
+    units,
+    language,
+    fontScale,
+    userCaption,
+    settings.compassPoints,
+  ].join();
+}
+
+/** Decides which labels each frame shows, and plans anew only when it must. */
+export class Labeller {
+  private settings = DEFAULT_SETTINGS;
+  private captions: Captions;
+  private outlook: Outlook | null = null;
+  private places: Subject[] = [];
+  private user: GeoPoint | null = null;
+  private chart: Chart | null = null;
+  private screenSize = '';
+  private plan: Plan = [];
+  private replan: 'no' | 'calmly' | 'afresh' = 'afresh';
+  private shown: ShownLabel[] | null = null;
+
+  constructor(private readonly measure: MeasureText) {
+    this.captions = new Captions(this.settings, measure);
+  }
+
+  setSettings(settings: LabelSettings): void {
+    if (wordsOf(settings) !== wordsOf(this.settings)) {
+      this.captions = new Captions(settings, this.measure);
+      this.chart = null;
+    }
+    this.settings = settings;
+    this.shown = null;
+  }
+
+  setOutlook(outlook: Outlook): void {
+    const from = this.outlook?.eye ?? outlook.eye;
+    const strideM = Math.hypot(
+      distanceM(from, outlook.eye),
+      from.eleM - outlook.eye.eleM,
+    );
+    if (strideM > MAX_STRIDE_M) {
+      this.plan = [];
+    }
+    if (strideM > 0 && strideM <= MAX_STRIDE_M) {
+      this.replanCalmly();
+    } else {
+      this.replan = 'afresh';
+    }
+    this.outlook = outlook;
+    this.places = placesIn(outlook);
+  }
+
+  setUser(user: GeoPoint | null): void {
+    if (user || this.user) {
+      this.replanCalmly();
+    }
+    this.user = user;
+  }
+
+  /** The labels to show from this camera and eye, best first. */
+  labelsFor(camera: Camera, eye: GeoPoint): ShownLabel[] {
+    const { keepClear } = this.settings;
+    const chart = this.chartFor(camera);
+    if (this.outlook && this.replan !== 'no') {
+      this.plan = planLabels({
+        subjects: this.subjects(this.outlook, chart),
+        skylineDeg: this.outlook.skylineDeg,
+        chart,
+        captions: this.captions,
+        earlier: this.plan,
+        calm: this.replan === 'calmly',
+      });
+      this.shown = this.replan === 'calmly' ? this.shown : null;
+      this.replan = 'no';
+    }
+    this.shown = arrange(this.plan, { camera, eye, keepClear }, this.shown);
+    return this.shown;
+  }
+
+  private replanCalmly(): void {
+    this.replan = this.replan === 'no' ? 'calmly' : this.replan;
+  }
+
+  private chartFor(camera: Camera): Chart {
+    const screenSize = `${camera.widthPt}x${camera.heightPt}`;
+    const earlier = screenSize === this.screenSize ? this.chart : null;
+    const chart = chartFor(
+      camera,
+      this.settings.keepClear,
+      this.captions.textScale,
+      earlier,
+    );
+    if (
+      chart.ptPerDeg !== earlier?.ptPerDeg ||
+      chart.telescope !== earlier.telescope
+    ) {
+      this.replan = 'afresh';
+    } else if (chart !== earlier) {
+      this.replanCalmly();
+    }
+    this.screenSize = screenSize;
+    this.chart = chart;
+    return chart;
+  }
+
+  private subjects({ eye }: Outlook, chart: Chart): Subject[] {
+    const { userCaption } = this.settings;
+    return [
+      ...(this.user ? [userAt(eye, this.user, userCaption)] : []),
+      ...worthNaming(this.places, chart),
+      ...compassPoints(this.settings.compassPoints),
+    ];
+  }
+}

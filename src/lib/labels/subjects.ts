@@ -1,0 +1,94 @@
+import {
+  directionTo,
+  wrap180,
+  type Direction,
+  type GeoPoint,
+} from '../geodesy/earth';
+import type { Outlook } from '../sightlines/sight';
+import type { Chart } from './chart';
+import { rankOf } from './rank';
+import { isSummit, type Role, type Subject } from './subject';
+
+const ROLES = {
+  peak: 'summit',
+  town: 'town',
+  village: 'town',
+  lake: 'lake',
+} as const satisfies Record<string, Role>;
+
+/** A town or lake needs this rank at one point for each degree; each doubling of the zoom asks less. */
+const LOWLAND_RANK = 13;
+const LOWLAND_RANK_PER_DOUBLING = 1.6;
+/** Beyond any place's rank. */
+const OUTRANKS_ALL = 1_000;
+
+/** The places in sight, best first. */
+export function placesIn({ eye, sights }: Outlook): Subject[] {
+  return sights
+    .map((sight): Subject => ({
+      id: sight.place.id,
+      role: ROLES[sight.place.kind],
+      rank: rankOf(sight),
+      direction: directionTo(eye, sight.anchor),
+      anchor: sight.anchor,
+      title: sight.place,
+    }))
+    .sort(byRank);
+}
+
+export function byRank(a: Subject, b: Subject): number {
+  return b.rank - a.rank;
+}
+
+export function userAt(
+  eye: GeoPoint,
+  anchor: GeoPoint,
+  caption: string,
+): Subject {
+  return {
+    id: 'user',
+    role: 'user',
+    rank: OUTRANKS_ALL,
+    direction: directionTo(eye, anchor),
+    anchor,
+    title: caption,
+  };
+}
+
+/** Badges come last: they can always step down out of the way. */
+export function compassPoints(names: string[]): Subject[] {
+  return names.map((title, index) => ({
+    id: `compass/${index}`,
+    role: 'compass',
+    rank: -OUTRANKS_ALL,
+    direction: { bearingDeg: (index * 360) / names.length, elevationDeg: 0 },
+    anchor: null,
+    title,
+  }));
+}
+
+/** Leaves out towns and lakes too slight for this zoom. */
+export function worthNaming(places: Subject[], chart: Chart): Subject[] {
+  const leastRank =
+    LOWLAND_RANK - LOWLAND_RANK_PER_DOUBLING * Math.log2(chart.ptPerDeg);
+  return places.filter(
+    place => chart.telescope || isSummit(place) || place.rank >= leastRank,
+  );
+}
+
+/** Marks each summit that has no better one within half a screen. Takes subjects best first. */
+export function withMajors(subjects: Subject[], chart: Chart): Subject[] {
+  const better: Direction[] = [];
+  return subjects.map(subject => {
+    if (!isSummit(subject)) {
+      return subject;
+    }
+    const { bearingDeg } = subject.direction;
+    const outranked = better.some(
+      other =>
+        Math.abs(wrap180(other.bearingDeg - bearingDeg)) < chart.halfWidthDeg,
+    );
+    better.push(subject.direction);
+    return outranked ? subject : { ...subject, role: 'major' };
+  });
+}
