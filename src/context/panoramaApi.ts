@@ -1,5 +1,6 @@
 import type { Attitude, Look } from '../lib/camera/look';
-import type { LatLon } from '../lib/geodesy/earth';
+import type { GeoPoint, LatLon } from '../lib/geodesy/earth';
+import type { Place } from '../lib/place';
 import type { Standpoint, Travel, Viewpoint } from '../lib/viewpoint';
 
 /** `locating` is the location button at work; any other move takes the view from it. */
@@ -17,6 +18,10 @@ export interface PanoramaEvents {
   /** The eye has found its place on the terrain. */
   stood: { viewpoint: Viewpoint; standpoint: Standpoint };
   userTapped: undefined;
+  /** A label was tapped, or activated by a screen reader. */
+  placeTapped: Place;
+  /** A long press on the terrain. */
+  groundPressed: GeoPoint;
 }
 
 /** The 3D view as the rest of the app drives it. Stable, and outside React's rendering. */
