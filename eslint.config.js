@@ -1,6 +1,7 @@
 const reactNative = require('@react-native/eslint-config/flat');
 
-const APP_FOLDERS = 'screens|components|hooks|context|navigation|locales|App';
+const APP_FOLDERS =
+  'screens|components|hooks|context|navigation|locales|host|App';
 const TOOLS = {
   regex: '(^|/)\\.\\./(packs|scripts|web|bench|e2e|__tests__)(/|$)',
 };
@@ -101,6 +102,13 @@ module.exports = [
     TOOLS,
     REACT,
     outTo(`${APP_FOLDERS}|styles|panorama`),
+  ]),
+  boundary(['src/host/**'], 'host imports only lib, device and the messages.', [
+    NODE,
+    TOOLS,
+    REACT,
+    PAGE_INTERNALS,
+    outTo(`${APP_FOLDERS}|styles|offline`),
   ]),
   boundary(['packs/**'], 'Of the app, the pack builder imports only lib.', [
     REACT,

@@ -1,0 +1,71 @@
+import { rmSync } from 'node:fs';
+import { InvalidArgumentError, program } from 'commander';
+import { resolveSources } from '../packs/sources';
+import { runCommand, sourcesOption } from './command';
+import { ensureGeneratedCode } from './generatedCode';
+import { ensureMapData } from './mapData';
+import { buildWebApp } from './web/buildWebApp';
+import { chooseOpeningView } from './web/openingView';
+import { serveApp } from './web/serveApp';
+import { viewPath } from './web/viewLink';
+
+// The browser keeps downloads and markers by port, so the same one is used whenever it is free.
+const USUAL_PORT = 4478;
+
+function parsePort(text: string): number {
+  if (!/^\d+$/.test(text) || Number(text) > 65535) {
+    throw new InvalidArgumentError('A port is a number from 0 to 65535.');
+  }
+  return Number(text);
+}
+
+const options = program
+  .name('npm run demo --')
+  .description(
+    'Runs the app in a browser, with its packs served from this machine.',
+  )
+  .option(
+    '--port <n>',
+    `the port (default: ${USUAL_PORT}, or any free one)`,
+    parsePort,
+  )
+  .option('--no-open', 'print the address without opening a browser')
+  .addOption(sourcesOption)
+  .parse()
+  .opts<{ port?: number; open: boolean; sources?: string }>();
+
+runCommand(async () => {
+  const sources = resolveSources(options.sources);
+  console.error(
+    `Sources: ${sources.isSample ? 'the embedded sample' : sources.dir}`,
+  );
+  await ensureGeneratedCode();
+  const data = await ensureMapData(sources.dir);
+  const view = await chooseOpeningView(data);
+
+  const webDir = await buildWebApp();
+  process.on('exit', () => rmSync(webDir, { recursive: true, force: true }));
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signal, () => process.exit(0));
+  }
+
+  const { origin } = await serveApp(
+    webDir,
+    data,
+    options.port ?? USUAL_PORT,
+  ).catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EADDRINUSE') throw error;
+    if (options.port === undefined) return serveApp(webDir, data, 0);
+    throw new Error(
+      `Port ${options.port} is in use. Choose another with --port.`,
+    );
+  });
+  const url = `${origin}${viewPath(view.link)}&download=1`;
+  console.log(`Ready: ${url}`);
+  if (options.open) {
+    const { default: open } = await import('open');
+    await open(url).catch(() =>
+      console.error('Open that address in a browser.'),
+    );
+  }
+});

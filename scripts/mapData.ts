@@ -1,0 +1,23 @@
+import path from 'node:path';
+import { ensurePacks } from '../packs/build';
+import { ensureNameIndex } from '../packs/nameIndex';
+import type { AreaId } from '../src/lib/pack/area';
+import { fromRoot } from './paths';
+
+/** Everything that is built from one folder of sources. */
+export interface MapData {
+  packDir: string;
+  placesFile: string;
+  nameIndexFile: string;
+  areas: AreaId[];
+}
+
+export async function ensureMapData(sourcesDir: string): Promise<MapData> {
+  const { packDir, placesFile, areas } = await ensurePacks(sourcesDir);
+  const nameIndexFile = fromRoot(
+    'build/names',
+    `${path.basename(packDir)}.sqlite`,
+  );
+  await ensureNameIndex(placesFile, nameIndexFile);
+  return { packDir, placesFile, nameIndexFile, areas };
+}
