@@ -12,3 +12,6 @@ export interface SqlDatabase extends SqlReader {
   /** One transaction: all of it or none, and on disk once the promise resolves. */
   write(statements: SqlStatement[]): Promise<void>;
 }
+
+/** A database as used by code that does not own it. */
+export type SqlAccess = Omit<SqlDatabase, 'close'>;
