@@ -12,7 +12,7 @@ import {
 const STRIP_DEG = 0.05;
 const STRIPS = 360 / STRIP_DEG;
 /** Simplified coasts leave capes and islets in the sea, so a miss looks around. */
-const SHORE_RANGES_M = [1_000, 4_000, 12_000];
+const SHORE_RANGES_M = [1_000, 4_000, 12_000, 25_000];
 const SHORE_BEARINGS_DEG = [0, 45, 90, 135, 180, 225, 270, 315];
 
 interface BorderEdge {

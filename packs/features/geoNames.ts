@@ -22,8 +22,8 @@ const SUMMIT_CODES = ['PK', 'MT', 'HLL', 'VLC'];
 const LAKE_CODES = ['LK', 'LKC', 'LKN', 'RSV'];
 /** Leaves out city districts, farmsteads, and abandoned or destroyed places. */
 const SETTLEMENT_CODE = /^(PPL(A\d?|[CFGRS])?|STLMT)$/;
-/** Airport and municipality codes, which the dumps list among the names. */
-const CODE_NOT_NAME = /^[A-Z]{3}$|^[A-Z]{0,2}\d+$/;
+/** Airport and municipality codes, and machine transliterations like "zrmt". */
+const NOT_A_NAME = /^[A-Z]{3}$|^[A-Z]{0,2}\d+$|^[a-z '`-]+$/;
 
 export interface GeoName {
   place: SourcePlace;
@@ -84,7 +84,7 @@ function parseRow(line: string): GeoName | null {
   const lon = parseNumber(lonText, 'a longitude', 180);
   const altNames = alternatives
     .split(',')
-    .filter(alt => alt && alt !== name && !CODE_NOT_NAME.test(alt));
+    .filter(alt => alt && alt !== name && !NOT_A_NAME.test(alt));
   const isSettlement = kind === 'town' || kind === 'village';
   const place: SourcePlace = {
     id: sourceRef,

@@ -1,7 +1,10 @@
 import { PlaceGrid } from './placeGrid';
 import {
+  Evidence,
   forgetKeys,
-  isRepeatedEntry,
+  isFromAtlas,
+  repeatEvidence,
+  SAME_TOP_M,
   twinEvidence,
   twinRangeM,
 } from './samePlace';
@@ -26,8 +29,10 @@ function originOf({ sourceRef }: SourcePlace, fileIndex: number): string {
 
 /** Lower wins the position. */
 function distrust({ place, origin }: Entry): number {
-  const byOrigin = origin === GEONAMES ? 2 : Number(origin !== OSM);
-  return byOrigin + (place.rough ? 3 + Number(!place.sourceRef) * 2 : 0);
+  if (place.rough) {
+    return isFromAtlas(place) ? 4 : 3;
+  }
+  return origin === GEONAMES ? 2 : Number(origin !== OSM);
 }
 
 function absorb(kept: SourcePlace, twin: SourcePlace): void {
@@ -53,21 +58,31 @@ function findTwin(
   grid: PlaceGrid<Entry>,
 ): SourcePlace | undefined {
   let twin: SourcePlace | undefined;
-  let best = 0;
+  let best: number = Evidence.none;
   for (const { item, rangeM } of grid.within(place, twinRangeM(place))) {
     if (item.origin === OSM && origin === OSM && place.kind === 'peak') {
       continue;
     }
-    const evidence =
-      item.origin === origin
-        ? 3 * Number(isRepeatedEntry(item.place, place, rangeM))
-        : twinEvidence(item.place, place, rangeM);
+    const judge = item.origin === origin ? repeatEvidence : twinEvidence;
+    const evidence = judge(item.place, place, rangeM);
     if (evidence > best) {
       best = evidence;
       twin = item.place;
     }
   }
   return twin;
+}
+
+/** A gazetteer's other name beside a mapped summit would put a second label on one top. */
+function crowdsMappedSummit(
+  { place, origin }: Entry,
+  grid: PlaceGrid<Entry>,
+): boolean {
+  return (
+    place.kind === 'peak' &&
+    origin === GEONAMES &&
+    grid.within(place, SAME_TOP_M).some(({ item }) => item.origin !== GEONAMES)
+  );
 }
 
 /**
@@ -97,6 +112,7 @@ export function mergePlaces(files: SourcePlace[][]): SourcePlace[] {
     if (twin) {
       absorb(twin, place);
     } else {
+      place.rough ||= crowdsMappedSummit(entry, grids.peak);
       grids[place.kind].add(place, entry);
       merged.push(place);
     }

@@ -1,15 +1,27 @@
+import { foldName } from '../../src/lib/names/foldName';
 import { wholeKeys } from '../../src/lib/names/nameKeys';
 import type { SourcePlace } from './types';
+
+/** How sure it is that two places are one. */
+export const Evidence = {
+  none: 0,
+  position: 1,
+  spelling: 2,
+  name: 3,
+  wikidata: 4,
+} as const;
 
 /** Summits this close in two sources are one, whatever each calls it. */
 const SAME_SPOT_M = 80;
 /** The same, for summits of equal height or nearly equal spelling. */
-const SAME_TOP_M = 300;
-const SAME_TOP_HEIGHT_M = 3;
+export const SAME_TOP_M = 300;
+const SAME_HEIGHT_M = 3;
 const NAMESAKE_M = { peak: 1_000, village: 2_000, town: 5_000, lake: 2_000 };
+const GAZETTEER_ERROR_M = 3_000;
 /** How far an atlas may misplace a summit, or a large lake's middle may differ. */
 const ATLAS_ERROR_M = 30_000;
-const GAZETTEER_ERROR_M = 3_000;
+const ATLAS_HEIGHT_ERROR_M = 300;
+const HEIGHT_ERROR_SHARE = 0.03;
 const LARGE_LAKE_FAME = 4;
 const MIN_SPELLING_LIKENESS = 0.6;
 
@@ -26,25 +38,31 @@ export function forgetKeys(place: SourcePlace): void {
   keyCache.delete(place);
 }
 
-function letterPairs(key: string): Set<string> {
-  return new Set([...key].slice(1).map((letter, i) => key[i] + letter));
-}
-
-/** Dice's coefficient: Weisshorn and Wysshorn score 0.67. */
-function areSpelledAlike(a: SourcePlace, b: SourcePlace): boolean {
-  const [pairsA, pairsB] = [a, b].map(place =>
-    letterPairs([...keysOf(place)][0] ?? ''),
-  );
-  const shared = [...pairsA].filter(pair => pairsB.has(pair)).length;
-  return (2 * shared) / (pairsA.size + pairsB.size) >= MIN_SPELLING_LIKENESS;
-}
-
 function shareName(a: SourcePlace, b: SourcePlace): boolean {
   const keys = keysOf(a);
   return [...keysOf(b)].some(key => keys.has(key));
 }
 
-function isFromAtlas(place: SourcePlace): boolean {
+function letterPairs(key: string): Set<string> {
+  return new Set(
+    Array.from({ length: key.length - 1 }, (_, i) => key.slice(i, i + 2)),
+  );
+}
+
+/** By Dice's coefficient, on which Weisshorn and Wysshorn score 0.67. */
+function isSpelledLike(
+  kept: SourcePlace,
+  added: SourcePlace,
+  likeness = MIN_SPELLING_LIKENESS,
+): boolean {
+  const pairs = letterPairs(foldName(added.name));
+  return [...keysOf(kept)].map(letterPairs).some(others => {
+    const shared = [...pairs].filter(pair => others.has(pair)).length;
+    return (2 * shared) / (pairs.size + others.size) >= likeness;
+  });
+}
+
+export function isFromAtlas(place: SourcePlace): boolean {
   return place.rough && !place.sourceRef;
 }
 
@@ -61,67 +79,79 @@ function summitEvidence(
   added: SourcePlace,
   rangeM: number,
 ): number {
+  // Not a number where a height is unknown, which fails every comparison.
   const stepM = Math.abs((kept.elevationM ?? NaN) - (added.elevationM ?? NaN));
-  const heightsAgree = stepM <= 0.03 * (kept.elevationM ?? 0);
+  const heightsAgree = stepM <= HEIGHT_ERROR_SHARE * (kept.elevationM ?? 0);
   if (shareName(kept, added)) {
-    const unknownHeight = Number.isNaN(stepM);
-    const mayBeMisplaced = heightsAgree || (unknownHeight && added.rough);
-    return rangeM <= NAMESAKE_M.peak ||
-      mayBeMisplaced ||
-      (isFromAtlas(added) && stepM < 300)
-      ? 3
-      : 0;
+    const isMisplaced = added.rough
+      ? !(stepM > ATLAS_HEIGHT_ERROR_M)
+      : heightsAgree;
+    return rangeM <= NAMESAKE_M.peak || isMisplaced
+      ? Evidence.name
+      : Evidence.none;
   }
-  if (added.rough) {
-    return stepM <= 10 * SAME_TOP_HEIGHT_M && areSpelledAlike(kept, added)
-      ? 2
-      : 0;
+  const isNear = added.rough ? heightsAgree : rangeM <= SAME_TOP_M;
+  if (isNear && isSpelledLike(kept, added)) {
+    return Evidence.spelling;
   }
-  if (rangeM <= SAME_TOP_M && areSpelledAlike(kept, added)) {
-    return 2;
-  }
-  return rangeM <= SAME_SPOT_M ||
-    (rangeM <= SAME_TOP_M && stepM <= SAME_TOP_HEIGHT_M)
-    ? 1
-    : 0;
+  const isSameTop = added.rough
+    ? rangeM <= GAZETTEER_ERROR_M && stepM < 1
+    : rangeM <= SAME_SPOT_M || (isNear && stepM <= SAME_HEIGHT_M);
+  return isSameTop ? Evidence.position : Evidence.none;
 }
 
-/**
- * How sure it is that a place from a less trusted source repeats one that is kept:
- * 0 not at all, 1 by position, 2 by a similar name, 3 by name, 4 by Wikidata.
- */
+function lakeEvidence(
+  kept: SourcePlace,
+  added: SourcePlace,
+  rangeM: number,
+): number {
+  const isLarge =
+    Math.max(kept.importance, added.importance) >= LARGE_LAKE_FAME;
+  if (!isLarge && rangeM > NAMESAKE_M.lake) {
+    return Evidence.none;
+  }
+  if (shareName(kept, added)) {
+    return Evidence.name;
+  }
+  // "Lago di" alone makes most lakes' names somewhat alike.
+  return isFromAtlas(added) && isSpelledLike(kept, added, 0.85)
+    ? Evidence.spelling
+    : Evidence.none;
+}
+
+/** Whether a place from a less trusted source repeats one that is kept. */
 export function twinEvidence(
   kept: SourcePlace,
   added: SourcePlace,
   rangeM: number,
 ): number {
-  if (
-    kept.wikidata &&
-    kept.wikidata === added.wikidata &&
-    rangeM <= NAMESAKE_M[kept.kind]
-  ) {
-    return 4;
+  const isNear =
+    rangeM <= Math.max(NAMESAKE_M[kept.kind], NAMESAKE_M[added.kind]);
+  if (isNear && kept.wikidata && kept.wikidata === added.wikidata) {
+    return Evidence.wikidata;
   }
-  if (kept.kind === 'peak') {
-    return summitEvidence(kept, added, rangeM);
+  switch (kept.kind) {
+    case 'peak':
+      return summitEvidence(kept, added, rangeM);
+    case 'lake':
+      return lakeEvidence(kept, added, rangeM);
+    default:
+      return isNear && shareName(kept, added) ? Evidence.name : Evidence.none;
   }
-  const isLargeLake =
-    kept.kind === 'lake' &&
-    [kept, added].some(lake => lake.importance >= LARGE_LAKE_FAME);
-  const limitM = isLargeLake
-    ? ATLAS_ERROR_M
-    : Math.max(NAMESAKE_M[kept.kind], NAMESAKE_M[added.kind]);
-  return rangeM <= limitM && shareName(kept, added) ? 3 : 0;
 }
 
-/** One source lists a place twice only under the very same name, and close by. */
-export function isRepeatedEntry(
+/** The stricter test within one source, whose neighbours are mostly meant to differ. */
+export function repeatEvidence(
   kept: SourcePlace,
   added: SourcePlace,
   rangeM: number,
-): boolean {
-  return (
-    kept.name === added.name &&
-    rangeM <= (kept.kind === 'peak' ? SAME_TOP_M : NAMESAKE_M.village / 2)
-  );
+): number {
+  const isPeak = kept.kind === 'peak';
+  const limitM = isPeak ? SAME_TOP_M : NAMESAKE_M.village / 2;
+  if (kept.name === added.name && (rangeM <= limitM || isFromAtlas(added))) {
+    return Evidence.name;
+  }
+  const isSameTop =
+    isPeak && rangeM <= SAME_SPOT_M / 4 && kept.elevationM === added.elevationM;
+  return isSameTop ? Evidence.position : Evidence.none;
 }

@@ -2,7 +2,7 @@
 const DIACRITICS = /[\u0300-\u036f\u05b0-\u05c7\u064b-\u065f]/g;
 const APOSTROPHES = /['`´ʹʻʼʾʿ‘’′]/g;
 const QUOTES = /[“”„«»]/g;
-const SEPARATORS = /[\s\-.,;:/()·・\u200b-\u2015]+/;
+const SEPARATORS = /[\s\0\-.,;:/()·・\u200b-\u2015]+/;
 
 /** Letters that Unicode does not decompose. */
 const PLAIN_LETTERS: Record<string, string> = {

@@ -1,0 +1,92 @@
+import initSqlJs, { type Database, type SqlValue } from 'sql.js';
+import {
+  NAME_INDEX_SCHEMA,
+  onGlobe,
+  toPlaceRow,
+} from '../../src/lib/names/indexFormat';
+import { laterWordKeys, wholeKeys } from '../../src/lib/names/nameKeys';
+import type { Place } from '../../src/lib/place';
+
+function sharedLength(a: string, b: string): number {
+  let length = 0;
+  while (length < a.length && a[length] === b[length]) {
+    length++;
+  }
+  return length;
+}
+
+function* keyRows(ranked: Place[]): Generator<SqlValue[]> {
+  for (const [rank, place] of ranked.entries()) {
+    const position = onGlobe(place);
+    for (const [isLaterWord, keys] of [
+      wholeKeys(place),
+      laterWordKeys(place),
+    ].entries()) {
+      let previous = '';
+      for (const key of [...keys].sort()) {
+        yield [
+          isLaterWord,
+          key,
+          rank,
+          sharedLength(previous, key),
+          ...position,
+        ];
+        previous = key;
+      }
+    }
+  }
+}
+
+function* placeRows(places: Place[]): Generator<SqlValue[]> {
+  for (const [rank, place] of places.entries()) {
+    yield [rank, ...Object.values(toPlaceRow(place))];
+  }
+}
+
+function insert(
+  database: Database,
+  table: string,
+  rows: Iterable<SqlValue[]>,
+): void {
+  const columnCount = database.exec(`PRAGMA table_info(${table})`)[0].values
+    .length;
+  const statement = database.prepare(
+    `INSERT INTO ${table} VALUES (${Array(columnCount).fill('?')})`,
+  );
+  for (const row of rows) {
+    statement.run(row);
+  }
+  statement.free();
+}
+
+/** The bytes of a name index. Chief towns have rows of their own, which no key leads to. */
+export async function buildNameIndex(
+  places: Place[],
+  chiefTowns: Map<string, Place> = new Map(),
+): Promise<Uint8Array> {
+  const ranked = [...places].sort((a, b) => b.importance - a.importance);
+  const database = new (await initSqlJs()).Database();
+  try {
+    database.run(
+      `PRAGMA journal_mode = OFF; PRAGMA cache_size = -100000; ${NAME_INDEX_SCHEMA} BEGIN`,
+    );
+    const towns = [...chiefTowns.values()].map(town => ({
+      ...town,
+      altNames: [],
+    }));
+    insert(database, 'places', placeRows([...ranked, ...towns]));
+    insert(database, 'keys', keyRows(ranked));
+    insert(
+      database,
+      'chiefTowns',
+      [...chiefTowns.keys()].map((zone, index) => [
+        zone,
+        ranked.length + index,
+      ]),
+    );
+    database.run('COMMIT; VACUUM');
+    return database.export();
+  } finally {
+    database.close();
+  }
+}

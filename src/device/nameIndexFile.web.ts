@@ -1,0 +1,3 @@
+export async function locateNameIndex(): Promise<string> {
+  return '/names.sqlite';
+}
