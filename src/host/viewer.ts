@@ -29,7 +29,7 @@ export class Viewer {
   private leapsOnTheWay = 0;
 
   constructor(
-    link: PageLink,
+    private readonly link: PageLink,
     private readonly progress: Progress,
     private readonly events: Emitter<PanoramaEvents>,
   ) {
@@ -98,6 +98,13 @@ export class Viewer {
     }
     const leaps = travel === 'glide' ? 0 : 1;
     this.leapsOnTheWay += leaps;
-    this.progress.change(messages, () => (this.leapsOnTheWay -= leaps));
+    const onReached = (): void => {
+      this.leapsOnTheWay -= leaps;
+    };
+    if (viewpoint) {
+      this.progress.change(messages, onReached);
+    } else {
+      this.link.sendAndConfirm(messages, onReached);
+    }
   }
 }

@@ -50,7 +50,11 @@ const QuerySchema = v.object({
 });
 
 function queryOf(url: string): Record<string, string> {
-  const pairs = new URLSearchParams(/\?([^#]*)/.exec(url)?.[1] ?? '');
+  const query = /\?([^#]*)/.exec(url)?.[1] ?? '';
+  // React Native throws on escapes that are not UTF-8, and no value here needs more than ASCII.
+  const pairs = new URLSearchParams(
+    query.replace(/%(?![0-7][\da-f])/gi, '%25'),
+  );
   return Object.fromEntries([...pairs].filter(([, value]) => value !== ''));
 }
 

@@ -67,3 +67,21 @@ export const space = { s: 8, gutter: 12, m: 16, l: 24, xl: 32 } as const;
 export const radius = { control: 12, card: 16, pill: 999 } as const;
 
 export const MIN_TOUCH_PT = 44;
+
+/** The drawn scene that stands in until there is terrain to show. Ridges run from far to near. */
+export const skies = {
+  day: {
+    zenith: '#2459A6',
+    high: '#5F9FDD',
+    horizon: '#DCE9F2',
+    snow: '#F4F6F9',
+    ridges: ['#8FB2DA', '#5C8DB5', '#2C7189', '#0B5258'],
+  },
+  dusk: {
+    zenith: '#1B2552',
+    high: '#465A9C',
+    horizon: '#F0B4AC',
+    snow: '#FBD5C8',
+    ridges: ['#7F7AA8', '#525C8C', '#2C4060', '#13262F'],
+  },
+} as const;

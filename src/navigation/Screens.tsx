@@ -1,0 +1,54 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+import { StatusBar } from 'react-native';
+import { APP_NAME } from '../config';
+import { PanoramaView } from '../screens/PanoramaView';
+import { PlaceSearch } from '../screens/PlaceSearch';
+import { useTheme } from '../styles/theme';
+import { navigationRef, type RouteParams } from './routes';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+const DOCUMENT_TITLE = { formatter: () => APP_NAME };
+
+function useNavigationTheme(): Theme {
+  const { palette, dark } = useTheme();
+  return useMemo(() => {
+    const base = dark ? DarkTheme : DefaultTheme;
+    return {
+      ...base,
+      colors: {
+        ...base.colors,
+        // The renderer's page lies behind the navigator; other screens paint their own ground.
+        background: 'transparent',
+        primary: palette.accentText,
+        card: palette.background,
+        text: palette.text,
+        border: palette.border,
+      },
+    };
+  }, [palette, dark]);
+}
+
+export function Screens(): ReactElement {
+  const theme = useNavigationTheme();
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}
+    >
+      <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="View" component={PanoramaView} />
+        <Stack.Screen name="Search" component={PlaceSearch} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

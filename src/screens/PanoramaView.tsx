@@ -1,0 +1,71 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AreaBanner } from '../components/areas/AreaBanner';
+import { LocatePrompt } from '../components/locating/LocatePrompt';
+import { LocateStatus } from '../components/locating/LocateStatus';
+import { useBarActions } from '../components/panorama/barActions';
+import { ControlLayout } from '../components/panorama/ControlLayout';
+import { PageDisplay } from '../components/panorama/PageDisplay';
+import { SkyStatusBar } from '../components/panorama/SkyStatusBar';
+import { StandInScene } from '../components/panorama/StandInScene';
+import { StoppedNotice } from '../components/panorama/StoppedNotice';
+import { TouchSurface } from '../components/panorama/TouchSurface';
+import { ViewButtons } from '../components/panorama/ViewButtons';
+import { ViewpointCorner } from '../components/panorama/ViewpointCorner';
+import { Welcome } from '../components/panorama/Welcome';
+import { CompassCorrection } from '../components/sensor/CompassCorrection';
+import { usePanoramaHost } from '../context/PanoramaContext';
+import { useWatched } from '../hooks/useWatched';
+
+/** The 3D View: a clear screen of controls, with the renderer's page showing through. */
+export function PanoramaView(): ReactElement {
+  const host = usePanoramaHost();
+  const page = useWatched(host.link.state);
+  const barActions = useBarActions();
+  const [hasViewpoint, setHasViewpoint] = useState(host.viewpoint !== null);
+  const [hasTerrain, setHasTerrain] = useState(hasViewpoint);
+  const stopped = page.kind === 'stopped';
+
+  // Subscribed by hand, so that following the user does not render the whole screen.
+  useEffect(() => {
+    setHasViewpoint(host.viewpoint !== null);
+    return host.on('moved', () => setHasViewpoint(true));
+  }, [host]);
+  useEffect(() => host.on('stood', () => setHasTerrain(true)), [host]);
+
+  return (
+    <View style={styles.screen}>
+      <PageDisplay>
+        <TouchSurface />
+        <StandInScene shown={stopped || !hasTerrain} />
+        <SkyStatusBar />
+        <ControlLayout
+          status={
+            <>
+              <LocateStatus />
+              <CompassCorrection />
+            </>
+          }
+          notices={
+            <>
+              {stopped && (
+                <StoppedNotice
+                  reason={page.reason}
+                  onRetry={() => host.link.retry()}
+                />
+              )}
+              {!stopped && !hasViewpoint && <Welcome />}
+              <LocatePrompt />
+              <AreaBanner />
+            </>
+          }
+          corner={<ViewpointCorner />}
+          buttons={<ViewButtons hasView={hasViewpoint && !stopped} />}
+          barActions={barActions}
+        />
+      </PageDisplay>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });
