@@ -1,10 +1,11 @@
-import { cp } from 'node:fs/promises';
+import { cp, rm, symlink } from 'node:fs/promises';
 import { program } from 'commander';
+import { nameIndexIdFile } from '../packs/nameIndex';
 import { resolveSources } from '../packs/sources';
 import { runCommand, sourcesOption } from './command';
 import { ensureGeneratedCode } from './generatedCode';
 import { ensureMapData } from './mapData';
-import { PHONE_NAME_INDEX } from './paths';
+import { PHONE_NAME_INDEX, PHONE_PACKS } from './paths';
 
 const options = program
   .name('npm run generate --')
@@ -19,8 +20,11 @@ const options = program
 runCommand(async () => {
   await ensureGeneratedCode();
   if (options.codeOnly) return;
-  const { nameIndexFile } = await ensureMapData(
+  const { nameIndexFile, packDir } = await ensureMapData(
     resolveSources(options.sources).dir,
   );
   await cp(nameIndexFile, PHONE_NAME_INDEX, { preserveTimestamps: true });
+  await cp(nameIndexIdFile(nameIndexFile), nameIndexIdFile(PHONE_NAME_INDEX));
+  await rm(PHONE_PACKS, { force: true });
+  await symlink(packDir, PHONE_PACKS, 'junction');
 });

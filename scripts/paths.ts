@@ -13,3 +13,6 @@ export const PHONE_NAME_INDEX = fromRoot(
   'src/generated/assets',
   NAME_INDEX_ASSET,
 );
+
+/** A link to the packs that the phone's name index was made from. */
+export const PHONE_PACKS = fromRoot('build/phone-packs');

@@ -1,6 +1,11 @@
-// The stand-ins that these libraries publish. A test's own `jest.mock` overrides them.
+// Stand-ins for native code, the libraries' own where they publish one. A test's own `jest.mock` overrides them.
 import 'react-native-gesture-handler/jestSetup';
+import '../orientation/nativeSensor';
 
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -3,11 +3,9 @@ import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import sirv from 'sirv';
-import { packHandler } from '../../packs/server';
 import type { MapData } from '../mapData';
+import { mountPacks } from '../mountPacks';
 import { NAME_INDEX_ASSET } from '../paths';
-
-const PACKS_PATH = '/packs';
 
 /** Serves the browser app, its name index and its packs to this machine alone. Port 0 picks a free one. */
 export async function serveApp(
@@ -20,18 +18,14 @@ export async function serveApp(
     dev: true,
     etag: true,
   });
-  const servePacks = packHandler(packDir);
+  const servePacks = mountPacks(packDir);
 
   const server = createServer((request, response) => {
-    const url = request.url ?? '/';
-    if (url.startsWith(`${PACKS_PATH}/`)) {
-      request.url = url.slice(PACKS_PATH.length);
-      servePacks(request, response);
-    } else if (url === `/${NAME_INDEX_ASSET}`) {
+    if (request.url === `/${NAME_INDEX_ASSET}`) {
       request.url = `/${path.basename(nameIndexFile)}`;
       serveNames(request, response);
     } else {
-      serveWeb(request, response);
+      servePacks(request, response, () => serveWeb(request, response));
     }
   });
   await once(server.listen(port, '127.0.0.1'), 'listening');
