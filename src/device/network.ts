@@ -1,31 +1,19 @@
 import NetInfo from '@react-native-community/netinfo';
+import { Watched } from '../lib/signals';
 
 // Left alone, netinfo tests the connection by calling Google.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-const listeners = new Set<(online: boolean) => void>();
-let online = true;
+const online = new Watched(true);
 
-NetInfo.addEventListener(({ isConnected }) => {
-  const nowOnline = isConnected !== false;
-  if (nowOnline !== online) {
-    online = nowOnline;
-    listeners.forEach(listener => listener(nowOnline));
-  }
-});
+NetInfo.addEventListener(({ isConnected }) =>
+  online.set(isConnected !== false),
+);
 
 /** True until the system says that there is no connection. */
-export function isOnline(): boolean {
-  return online;
-}
+export const isOnline = online.get;
 
-/** Returns the function that stops listening. */
-export function onConnectionChange(
-  listener: (online: boolean) => void,
-): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+export const onConnectionChange = online.watch;
 
 /**
  * A GET past the system's cache, with no cookies. React Native's `cache` option

@@ -4,6 +4,7 @@ import { SHELVES, type ContentId } from '../lib/downloads/contentId';
 import type { AreaId } from '../lib/pack/area';
 import type { Catalogue } from '../lib/pack/chunkKey';
 import type { Area, AreaState } from '../lib/records';
+import { Emitter, type StopListening } from '../lib/signals';
 import {
   RepositoryUnavailable,
   type ListedChunk,
@@ -35,7 +36,7 @@ export class AreaStore {
   /** Set when the records cannot be used; nothing is then written or deleted. */
   problem: RepositoryProblem | null = null;
 
-  private readonly listeners = new Set<() => void>();
+  private readonly events = new Emitter<{ change: undefined }>();
   private lastJob: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -43,10 +44,8 @@ export class AreaStore {
     private readonly files: ChunkFiles,
   ) {}
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = (listener: () => void): StopListening =>
+    this.events.on('change', listener);
 
   area(id: AreaId): Area | undefined {
     return this.areas.find(area => area.id === id);
@@ -229,6 +228,6 @@ export class AreaStore {
   }
 
   private announce(): void {
-    this.listeners.forEach(listener => listener());
+    this.events.emit('change', undefined);
   }
 }

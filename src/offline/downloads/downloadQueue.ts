@@ -67,7 +67,9 @@ export class DownloadQueue implements Downloads {
       }
       this.advance();
     });
-    this.store.areas.filter(isUnderWay).forEach(area => this.start(area.id));
+    for (const { id } of this.store.areas.filter(isUnderWay)) {
+      this.start(id, this.waiting.get(id));
+    }
     this.advance();
     return () => {
       this.isOpen = false;
@@ -114,7 +116,13 @@ export class DownloadQueue implements Downloads {
     if (this.running?.areaId === areaId) {
       await this.running.ended;
     }
-    await this.store.remove(areaId);
+    try {
+      await this.store.remove(areaId);
+    } catch (error) {
+      // Some of its files may have gone, so it must not go on counting as ready.
+      await this.store.reconcile();
+      throw error;
+    }
   }
 
   private activeRun(areaId: AreaId): Run | null {
