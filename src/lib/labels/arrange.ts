@@ -3,7 +3,7 @@ import { projector } from '../camera/projection';
 import { directionTo, type Direction, type GeoPoint } from '../geodesy/earth';
 import type { Caption } from './caption';
 import { clash, type Gaps } from './clash';
-import type { Plan, PlannedLabel } from './plan';
+import type { PlannedLabel } from './plan';
 import { SKY_GAP_PT, type Figure, type Pose } from './pose';
 import { Room } from './room';
 import type { Subject } from './subject';
@@ -46,8 +46,8 @@ const COMFORTABLE: Gaps = {
 const HYSTERESIS_PT = 8;
 /** This many of the best labels on screen look for another pose as soon as their dot appears. */
 const EAGER_COUNT = 5;
-/** By how much one of those must outrank others to take their place. */
-const OUSTING_LEAD = 1.5;
+/** A displaced major summit takes the place of lesser ones this near: they would pass for it. */
+const OUSTING_REACH_PT = 40;
 /** Labels this far off the screen still hold up the ones above them. */
 const OFFSTAGE_PT = 240;
 const STACK_GAP_PT = 1;
@@ -97,6 +97,14 @@ function stack(candidates: Candidate[]): void {
   }
 }
 
+function ousts(label: ShownLabel, other: ShownLabel): boolean {
+  return (
+    label.subject.role === 'major' &&
+    other.subject.rank < label.subject.rank &&
+    Math.abs(other.dot.x - label.dot.x) < OUSTING_REACH_PT
+  );
+}
+
 class Arrangement {
   shown: ShownLabel[] = [];
   private readonly room: Room;
@@ -111,7 +119,7 @@ class Arrangement {
     this.project = projector({ ...view.camera, rollDeg: 0 });
   }
 
-  candidates(plan: Plan): Candidate[] {
+  candidates(plan: PlannedLabel[]): Candidate[] {
     const { camera, eye } = this.view;
     const reachPt =
       Math.hypot(camera.widthPt, camera.heightPt) / 2 + OFFSTAGE_PT;
@@ -158,14 +166,7 @@ class Arrangement {
         const blockers = this.blockers(option, held ? TOUCHING : COMFORTABLE);
         return { option, held, blockers };
       })
-      .filter(({ blockers }) =>
-        blockers.every(
-          ({ subject }) =>
-            eager &&
-            subject.anchor &&
-            subject.rank < label.subject.rank - OUSTING_LEAD,
-        ),
-      )
+      .filter(({ blockers }) => blockers.every(other => ousts(planned, other)))
       .sort(
         (a, b) =>
           Number(b.held) - Number(a.held) ||
@@ -239,7 +240,7 @@ export function isSamePose(
 
 /** The part of a plan that one camera shows, best first, clear of edges, controls and each other. */
 export function arrange(
-  plan: Plan,
+  plan: PlannedLabel[],
   view: View,
   earlier: ShownLabel[] | null,
 ): ShownLabel[] {

@@ -1,6 +1,6 @@
 import type { Camera, ScreenRect } from '../camera/look';
-import { focalLengthPt } from '../camera/projection';
-import { RAD_PER_DEG } from '../geodesy/earth';
+import { focalLengthPt, unproject } from '../camera/projection';
+import { RAD_PER_DEG, wrap180 } from '../geodesy/earth';
 import { CLEARANCE_PT } from './room';
 
 /**
@@ -77,4 +77,18 @@ export function chartFor(
     topRow: Math.floor(rows),
     telescope,
   };
+}
+
+/** How far to either side of the heading the screen reaches. */
+export function bearingsInViewDeg(camera: Camera): number {
+  const offsetsDeg = [0, camera.widthPt].flatMap(x =>
+    [0, camera.heightPt].map(y =>
+      Math.abs(
+        wrap180(unproject(camera, { x, y }).bearingDeg - camera.headingDeg),
+      ),
+    ),
+  );
+  const reachDeg = Math.max(...offsetsDeg);
+  // A corner behind the viewer means that the zenith or the nadir may be on screen.
+  return reachDeg < 90 ? reachDeg : 180;
 }

@@ -3,8 +3,8 @@ import { distanceM, type GeoPoint } from '../geodesy/earth';
 import type { Outlook } from '../sightlines/sight';
 import { arrange, type ShownLabel } from './arrange';
 import { Captions, type MeasureText, type Wording } from './caption';
-import { chartFor, type Chart } from './chart';
-import { planLabels, type Plan } from './plan';
+import { bearingsInViewDeg, chartFor, type Chart } from './chart';
+import { Plan } from './plan';
 import type { Subject } from './subject';
 import { compassPoints, placesIn, userAt, worthNaming } from './subjects';
 
@@ -46,7 +46,7 @@ export class Labeller {
   private user: GeoPoint | null = null;
   private chart: Chart | null = null;
   private screenSize = '';
-  private plan: Plan = [];
+  private plan: Plan | null = null;
   private replan: 'no' | 'calmly' | 'afresh' = 'afresh';
   private shown: ShownLabel[] | null = null;
 
@@ -70,7 +70,7 @@ export class Labeller {
       from.eleM - outlook.eye.eleM,
     );
     if (strideM > MAX_STRIDE_M) {
-      this.plan = [];
+      this.plan = null;
     }
     if (strideM > 0 && strideM <= MAX_STRIDE_M) {
       this.replanCalmly();
@@ -93,18 +93,23 @@ export class Labeller {
     const { keepClear } = this.settings;
     const chart = this.chartFor(camera);
     if (this.outlook && this.replan !== 'no') {
-      this.plan = planLabels({
+      this.plan = new Plan({
         subjects: this.subjects(this.outlook, chart),
         skylineDeg: this.outlook.skylineDeg,
         chart,
         captions: this.captions,
-        earlier: this.plan,
+        earlier: this.plan?.labels ?? [],
         calm: this.replan === 'calmly',
       });
       this.shown = this.replan === 'calmly' ? this.shown : null;
       this.replan = 'no';
     }
-    this.shown = arrange(this.plan, { camera, eye, keepClear }, this.shown);
+    this.plan?.cover(camera.headingDeg, bearingsInViewDeg(camera));
+    this.shown = arrange(
+      this.plan?.labels ?? [],
+      { camera, eye, keepClear },
+      this.shown,
+    );
     return this.shown;
   }
 

@@ -1,17 +1,17 @@
+import { wrap180, wrap360 } from '../geodesy/earth';
 import type { Caption, Captions } from './caption';
 import type { Chart } from './chart';
-import { clash } from './clash';
 import { Poser, type Pose } from './pose';
+import { takeSeat, type Seat } from './seating';
 import {
   acrossPt,
   leadersApartPt,
   spacingOf,
   spotOf,
-  type Spacing,
   type Spot,
 } from './spacing';
 import { isSummit, type Subject } from './subject';
-import { byRank, withMajors } from './subjects';
+import { byRank } from './subjects';
 
 export interface PlannedLabel {
   subject: Subject;
@@ -21,110 +21,53 @@ export interface PlannedLabel {
   poses: Pose[];
 }
 
-/** The labels of the whole circle, best first. */
-export type Plan = PlannedLabel[];
-
 export interface PlanRequest {
   subjects: Subject[];
   skylineDeg: Float32Array;
   chart: Chart;
   captions: Captions;
-  earlier: Plan;
+  earlier: PlannedLabel[];
   /** Mid-journey or mid-tilt: keeping the earlier labels counts for more than the best choice. */
   calm: boolean;
 }
 
-interface Entry extends PlannedLabel {
+interface Entry extends PlannedLabel, Seat {
   spot: Spot;
   /** No pose reaches further sideways from the dot. */
   widthPt: number;
-  links: Link[];
-  /** It is being fitted, so it can't be asked to make way. */
-  pinned: boolean;
-}
-
-/** A label near enough to get in the way. */
-interface Link {
-  other: Entry;
-  dx: number;
-  dy: number;
-  spacing: Spacing;
 }
 
 /** A stretch of bearings, so that neighbours are found without a search. */
 interface Sector {
+  subjects: Subject[];
+  /** Its labels are chosen for good. */
+  settled: boolean;
   entries: Entry[];
   /** Summits that found no room. */
   refused: Spot[];
+  /** How many of them had only the sky to go to. */
+  skyRefusals: number;
 }
 
-const NONE: Entry[] = [];
+/** What having had a label adds to the rank in a calm plan. */
 const INCUMBENT_BONUS = 2;
+const MAJOR_BONUS = 2.5;
 const SECTOR_PT = 96;
+/** Settled beyond what is asked for, so that a turn plans in few, small batches. */
+const AHEAD_PT = SECTOR_PT;
+/** Planned on trial beyond that, so that the best summits there still find room later. */
+const TRIAL_PT = 1.5 * SECTOR_PT;
 const DOTS_APART_PT = 12;
 const WIDEST_GAP_PT = 40;
-/** How long a chain of labels may move for a newcomer, by the refusals in its sector so far. */
-const CHAIN_BY_REFUSALS = [4, 3, 3, 2, 2, 1, 1, 1];
+/** How many labels may be asked to move for a newcomer; it falls as a sector fills up. */
+const FULL_EFFORT = 24;
+const CALM_EFFORT = 3;
+/** After this many refusals a sector's sky, or its ground, counts as full. */
+const MAX_REFUSALS = 8;
 
-function clashes(pose: Pose, { other, dx, dy, spacing }: Link): boolean {
-  const inSky = pose.sky !== null;
-  let gaps = spacing.mixed;
-  if (inSky === (other.pose.sky !== null)) {
-    gaps = inSky ? spacing.bothInSky : spacing.bothOnPlates;
-  }
-  return clash(pose, other.pose, dx, dy, gaps);
-}
-
-/** The labels in a pose's way, or null if there are more than `most` or one is pinned. */
-function blockersOf(entry: Entry, pose: Pose, most: number): Entry[] | null {
-  let blockers = NONE;
-  for (const link of entry.links) {
-    if (clashes(pose, link)) {
-      if (blockers.length === most || link.other.pinned) {
-        return null;
-      }
-      blockers = [...blockers, link.other];
-    }
-  }
-  return blockers;
-}
-
-/**
- * Finds the entry a pose, if need be by moving the one label in its way, and that
- * label's blocker in turn, `chain` deep. On failure everything is as it was.
- */
-function fit(entry: Entry, poses: Pose[], chain: number): boolean {
-  const before = entry.pose;
-  const contested: [Pose, Entry][] = [];
-  for (const pose of poses) {
-    const blockers = blockersOf(entry, pose, chain > 0 ? 1 : 0);
-    if (blockers?.length === 0) {
-      entry.pose = pose;
-      return true;
-    }
-    if (blockers) {
-      contested.push([pose, blockers[0]]);
-    }
-  }
-  entry.pinned = true;
-  const fitted = contested.some(([pose, blocker]) => {
-    entry.pose = pose;
-    return fit(blocker, posesLike(blocker.poses, blocker.pose), chain - 1);
-  });
-  entry.pinned = false;
-  if (!fitted) {
-    entry.pose = before;
-  }
-  return fitted;
-}
-
-/** A label in the sky is never pushed onto a plate for a lesser one's sake. */
+/** Those in the sky if `like` is, else those on plates. */
 function posesLike(poses: Pose[], like: Pose): Pose[] {
-  const inSky = like.sky !== null;
-  return (poses[poses.length - 1].sky !== null) === inSky &&
-    (poses[0].sky !== null) === inSky
-    ? poses
-    : poses.filter(pose => (pose.sky !== null) === inSky);
+  return poses.filter(pose => !pose.sky === !like.sky);
 }
 
 /** The poses, those nearest to the earlier one first. */
@@ -134,51 +77,155 @@ function nearestFirst(poses: Pose[], earlier: Pose): Pose[] {
   return [...poses].sort((a, b) => movePt(a) - movePt(b));
 }
 
-class Planner {
-  readonly entries: Entry[] = [];
+/** Takes back a trial. */
+function withdraw(sector: Sector): void {
+  for (const entry of sector.entries) {
+    for (const { other } of entry.links) {
+      other.links = other.links.filter(link => link.other !== entry);
+    }
+  }
+  Object.assign(sector, { entries: [], refused: [], skyRefusals: 0 });
+}
+
+/**
+ * Chooses and places labels round the circle at one zoom step, best first. Each
+ * stretch is worked out when it first comes near the screen, and then stays.
+ */
+export class Plan {
+  /** Best first. */
+  private entries: Entry[] = [];
   private readonly sectors: Sector[];
   private readonly poser: Poser;
+  private readonly earlier: Map<string, PlannedLabel>;
   private widestPt = 0;
 
   constructor(private readonly request: PlanRequest) {
-    const { chart, skylineDeg } = request;
+    const { chart, skylineDeg, earlier, subjects } = request;
     this.poser = new Poser(chart, skylineDeg);
+    this.earlier = new Map(earlier.map(label => [label.subject.id, label]));
     this.sectors = Array.from(
       { length: Math.ceil((360 * chart.ptPerDeg) / SECTOR_PT) },
-      () => ({ entries: [], refused: [] }),
+      () => ({
+        subjects: [],
+        settled: false,
+        entries: [],
+        refused: [],
+        skyRefusals: 0,
+      }),
+    );
+    for (const subject of subjects) {
+      this.sectorOf(subject).subjects.push(this.favoured(subject));
+    }
+  }
+
+  /** All labels chosen so far, best first. */
+  get labels(): PlannedLabel[] {
+    return this.entries;
+  }
+
+  /** Makes sure of the labels within `reachDeg` of a bearing, leaving those already there alone. */
+  cover(bearingDeg: number, reachDeg: number): void {
+    const within = (marginPt: number): Sector[] =>
+      this.sectorsAround(
+        bearingDeg,
+        reachDeg + marginPt / this.request.chart.ptPerDeg,
+      );
+    const inView = within(0);
+    if (inView.every(({ settled }) => settled)) {
+      return;
+    }
+    const open = within(AHEAD_PT + TRIAL_PT).filter(({ settled }) => !settled);
+    const fixed = inView.flatMap(({ entries }) => entries);
+    fixed.forEach(entry => (entry.pinned = true));
+    for (const subject of open
+      .flatMap(sector => sector.subjects)
+      .sort(byRank)) {
+      this.offer(
+        this.isMajor(subject) ? { ...subject, role: 'major' } : subject,
+      );
+    }
+    fixed.forEach(entry => (entry.pinned = false));
+    within(AHEAD_PT).forEach(sector => (sector.settled = true));
+    open.filter(({ settled }) => !settled).forEach(withdraw);
+    this.entries = this.sectors
+      .flatMap(({ entries }) => entries)
+      .sort((a, b) => byRank(a.subject, b.subject));
+  }
+
+  private favoured(subject: Subject): Subject {
+    const role = this.earlier.get(subject.id)?.subject.role;
+    if (!this.request.calm || !role) {
+      return subject;
+    }
+    const bonus = role === 'major' ? MAJOR_BONUS : INCUMBENT_BONUS;
+    return { ...subject, rank: subject.rank + bonus };
+  }
+
+  private isMajor(subject: Subject): boolean {
+    const { bearingDeg } = subject.direction;
+    const { halfWidthDeg } = this.request.chart;
+    const outranks = (other: Subject): boolean =>
+      other.rank > subject.rank &&
+      isSummit(other) &&
+      Math.abs(wrap180(other.direction.bearingDeg - bearingDeg)) < halfWidthDeg;
+    return (
+      isSummit(subject) &&
+      !this.sectorOf(subject).subjects.some(outranks) &&
+      !this.sectorsAround(bearingDeg, halfWidthDeg).some(({ subjects }) =>
+        subjects.some(outranks),
+      )
     );
   }
 
-  offer(subject: Subject, earlier: Pose | undefined): void {
-    const { chart, captions, calm } = this.request;
+  private offer(subject: Subject): void {
+    const { chart, calm } = this.request;
+    const earlier = this.earlier.get(subject.id)?.pose;
     const spot = spotOf(subject, chart, calm && earlier !== undefined);
-    if (!chart.telescope && isSummit(subject) && this.isCrowdedOut(spot)) {
+    const home = this.sectorOf(subject);
+    const needsSky = this.poser.needsSky(subject);
+    const refusals = needsSky
+      ? home.skyRefusals
+      : home.refused.length - home.skyRefusals;
+    if (
+      subject.role === 'summit' &&
+      !chart.telescope &&
+      ((refusals >= MAX_REFUSALS && !spot.incumbent) ||
+        this.isCrowdedOut(spot, needsSky))
+    ) {
       return;
     }
-    const caption = captions.of(subject);
+    const entry = this.entryAt(spot);
+    if (this.seat(entry, earlier, refusals)) {
+      // A label in the sky is never pushed onto a plate for a lesser one's sake.
+      entry.moves = posesLike(entry.poses, entry.pose);
+      home.entries.push(entry);
+      this.widestPt = Math.max(this.widestPt, entry.widthPt);
+    } else {
+      entry.links.forEach(({ other }) => other.links.pop());
+      if (isSummit(subject)) {
+        home.refused.push(spot);
+        home.skyRefusals += Number(needsSky);
+      }
+    }
+  }
+
+  private entryAt(spot: Spot): Entry {
+    const { subject } = spot;
+    const caption = this.request.captions.of(subject);
     const poses = this.poser.posesOf(subject, caption);
     const entry: Entry = {
       subject,
       caption,
       pose: poses[0],
       poses,
+      moves: poses,
       spot,
       widthPt: Math.max(poses[0].box.width, poses[poses.length - 1].box.width),
       links: [],
       pinned: false,
     };
     this.link(entry);
-    const [home] = this.sectorsAround(spot, 0);
-    if (this.seat(entry, earlier, home.refused.length)) {
-      home.entries.push(entry);
-      this.entries.push(entry);
-      this.widestPt = Math.max(this.widestPt, entry.widthPt);
-    } else {
-      entry.links.forEach(({ other }) => other.links.pop());
-      if (isSummit(subject)) {
-        home.refused.push(spot);
-      }
-    }
+    return entry;
   }
 
   private seat(
@@ -188,27 +235,24 @@ class Planner {
   ): boolean {
     const { calm, chart } = this.request;
     const { poses, subject } = entry;
+    if (calm && earlier) {
+      return takeSeat(entry, nearestFirst(poses, earlier), FULL_EFFORT);
+    }
     const preferred = posesLike(poses, poses[0]);
-    let chain = CHAIN_BY_REFUSALS[chart.telescope ? 0 : refusals] ?? 0;
-    if (!isSummit(subject) && !chart.telescope) {
-      chain = 0;
-    } else if (calm && !earlier) {
-      chain = Math.min(chain, 1);
+    let effort = 0;
+    if (chart.telescope || (isSummit(subject) && poses[0].sky)) {
+      effort = calm ? CALM_EFFORT : FULL_EFFORT / (1 + refusals);
     }
-    if (earlier && calm) {
-      return (
-        fit(
-          entry,
-          nearestFirst(earlier.sky ? poses : preferred, earlier),
-          chain,
-        ) || fit(entry, poses, 0)
-      );
-    }
-    const sameSide = preferred.filter(pose => pose.form === earlier?.form);
     return (
-      fit(entry, sameSide, 0) ||
-      fit(entry, preferred, chain) ||
-      (preferred !== poses && fit(entry, poses, Math.min(chain, 2)))
+      (earlier !== undefined &&
+        takeSeat(
+          entry,
+          preferred.filter(({ form }) => form === earlier.form),
+          0,
+        )) ||
+      takeSeat(entry, preferred, effort) ||
+      (preferred.length < poses.length &&
+        takeSeat(entry, poses, chart.telescope ? effort : 0))
     );
   }
 
@@ -216,12 +260,11 @@ class Planner {
    * Settles, before any text is measured, that a summit is too close to a better one.
    * That includes a better one without a label: a shoulder must not stand in for it.
    */
-  private isCrowdedOut(spot: Spot): boolean {
+  private isCrowdedOut(spot: Spot, needsSky: boolean): boolean {
     const touches = (other: Spot): boolean =>
       Math.hypot(acrossPt(spot, other), other.yPt - spot.yPt) <
       (spot.incumbent ? DOTS_APART_PT / 2 : DOTS_APART_PT);
-    const needsSky = this.poser.needsSky(spot.subject);
-    return this.sectorsAround(spot, DOTS_APART_PT).some(
+    return this.sectorsNear(spot, DOTS_APART_PT).some(
       ({ entries, refused }) =>
         refused.some(touches) ||
         entries.some(
@@ -239,7 +282,7 @@ class Planner {
   private link(entry: Entry): void {
     const { spot, widthPt } = entry;
     const reachPt = widthPt + WIDEST_GAP_PT;
-    for (const sector of this.sectorsAround(spot, reachPt + this.widestPt)) {
+    for (const sector of this.sectorsNear(spot, reachPt + this.widestPt)) {
       for (const other of sector.entries) {
         const dx = acrossPt(spot, other.spot);
         if (Math.abs(dx) < reachPt + other.widthPt) {
@@ -257,11 +300,25 @@ class Planner {
     }
   }
 
-  private sectorsAround(spot: Spot, reachPt: number): Sector[] {
+  private sectorOf({ direction }: Subject): Sector {
     const count = this.sectors.length;
-    const middle = (spot.subject.direction.bearingDeg * count) / 360;
-    const reach = ((reachPt / spot.acrossPtPerDeg) * count) / 360;
-    if (2 * reach + 2 > count) {
+    return this.sectors[
+      Math.floor((direction.bearingDeg * count) / 360) % count
+    ];
+  }
+
+  private sectorsNear(spot: Spot, reachPt: number): Sector[] {
+    return this.sectorsAround(
+      spot.subject.direction.bearingDeg,
+      reachPt / spot.acrossPtPerDeg,
+    );
+  }
+
+  private sectorsAround(bearingDeg: number, reachDeg: number): Sector[] {
+    const count = this.sectors.length;
+    const middle = (wrap360(bearingDeg) * count) / 360;
+    const reach = (reachDeg * count) / 360;
+    if (2 * reach + 1 >= count) {
       return this.sectors;
     }
     const around: Sector[] = [];
@@ -270,34 +327,4 @@ class Planner {
     }
     return around;
   }
-}
-
-/** Chooses and places labels round the whole circle, best first. */
-export function planLabels(request: PlanRequest): Plan {
-  const { subjects, earlier, calm, chart } = request;
-  const earlierPoses = new Map(
-    earlier.map(({ subject, pose }) => [subject.id, pose]),
-  );
-  const earlierMajors = new Set(
-    earlier.flatMap(({ subject }) =>
-      subject.role === 'major' ? subject.id : [],
-    ),
-  );
-  const favoured = (subject: Subject): Subject =>
-    calm && earlierPoses.has(subject.id)
-      ? {
-          ...subject,
-          rank:
-            subject.rank +
-            INCUMBENT_BONUS * (earlierMajors.has(subject.id) ? 1.25 : 1),
-        }
-      : subject;
-  const planner = new Planner(request);
-  for (const subject of withMajors(
-    subjects.map(favoured).sort(byRank),
-    chart,
-  )) {
-    planner.offer(subject, earlierPoses.get(subject.id));
-  }
-  return planner.entries;
 }

@@ -1,9 +1,4 @@
-import {
-  directionTo,
-  wrap180,
-  type Direction,
-  type GeoPoint,
-} from '../geodesy/earth';
+import { directionTo, type GeoPoint } from '../geodesy/earth';
 import type { Outlook } from '../sightlines/sight';
 import type { Chart } from './chart';
 import { rankOf } from './rank';
@@ -74,21 +69,4 @@ export function worthNaming(places: Subject[], chart: Chart): Subject[] {
   return places.filter(
     place => chart.telescope || isSummit(place) || place.rank >= leastRank,
   );
-}
-
-/** Marks each summit that has no better one within half a screen. Takes subjects best first. */
-export function withMajors(subjects: Subject[], chart: Chart): Subject[] {
-  const better: Direction[] = [];
-  return subjects.map(subject => {
-    if (!isSummit(subject)) {
-      return subject;
-    }
-    const { bearingDeg } = subject.direction;
-    const outranked = better.some(
-      other =>
-        Math.abs(wrap180(other.bearingDeg - bearingDeg)) < chart.halfWidthDeg,
-    );
-    better.push(subject.direction);
-    return outranked ? subject : { ...subject, role: 'major' };
-  });
 }
