@@ -39,7 +39,15 @@ function* keyRows(ranked: Place[]): Generator<SqlValue[]> {
 
 function* placeRows(places: Place[]): Generator<SqlValue[]> {
   for (const [rank, place] of places.entries()) {
-    yield [rank, ...Object.values(toPlaceRow(place))];
+    const row = toPlaceRow(place);
+    // Keys find a gazetteer's towns by every spelling; listing them again would take 7 MB.
+    if (
+      typeof row.id === 'number' &&
+      ['town', 'village'].includes(place.kind)
+    ) {
+      row.altNames = null;
+    }
+    yield [rank, ...Object.values(row)];
   }
 }
 
@@ -70,11 +78,7 @@ export async function buildNameIndex(
     database.run(
       `PRAGMA journal_mode = OFF; PRAGMA cache_size = -100000; ${NAME_INDEX_SCHEMA} BEGIN`,
     );
-    const towns = [...chiefTowns.values()].map(town => ({
-      ...town,
-      altNames: [],
-    }));
-    insert(database, 'places', placeRows([...ranked, ...towns]));
+    insert(database, 'places', placeRows([...ranked, ...chiefTowns.values()]));
     insert(database, 'keys', keyRows(ranked));
     insert(
       database,

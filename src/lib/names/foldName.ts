@@ -1,5 +1,6 @@
 /** Accents, Hebrew points and Arabic vowel signs. Other scripts' marks tell words apart. */
 const DIACRITICS = /[\u0300-\u036f\u05b0-\u05c7\u064b-\u065f]/g;
+const PLAIN_ASCII = /^[ -~]*$/;
 const APOSTROPHES = /['`´ʹʻʼʾʿ‘’′]/g;
 const QUOTES = /[“”„«»]/g;
 const SEPARATORS = /[\s\0\-.,;:/()·・\u200b-\u2015]+/;
@@ -26,16 +27,20 @@ const SPECIAL_LETTERS = new RegExp(
   'g',
 );
 
-/** The words of a name, without case, diacritics or apostrophes. */
-export function foldWords(name: string): string[] {
+function foldLetters(name: string): string {
   return name
-    .replace(APOSTROPHES, '')
     .replace(QUOTES, '"')
     .normalize('NFKD')
     .toLowerCase()
     .replace(DIACRITICS, '')
     .replace(SPECIAL_LETTERS, letter => PLAIN_LETTERS[letter])
-    .normalize('NFC')
+    .normalize('NFC');
+}
+
+/** The words of a name, without case, diacritics or apostrophes. */
+export function foldWords(name: string): string[] {
+  const bare = name.replace(APOSTROPHES, '');
+  return (PLAIN_ASCII.test(bare) ? bare.toLowerCase() : foldLetters(bare))
     .split(SEPARATORS)
     .filter(word => word !== '');
 }

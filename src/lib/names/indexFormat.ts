@@ -2,7 +2,7 @@ import { RAD_PER_DEG, type LatLon } from '../geodesy/earth';
 import type { Place, PlaceKind } from '../place';
 
 /** Stored as SQLite's `user_version`. Raise it with any change to the tables or the keys. */
-export const NAME_INDEX_VERSION = 1;
+export const NAME_INDEX_VERSION = 2;
 
 /**
  * `places.rank` counts from the most important place down.
@@ -27,7 +27,8 @@ export const NAME_INDEX_SCHEMA = `
 
 /** The columns of `places` after `rank`, in order. Whole numbers take SQLite the least room. */
 export interface PlaceRow {
-  id: string;
+  /** A bare number is a GeoNames id, as most are. */
+  id: string | number;
   hasRef: number;
   kind: number;
   name: string;
@@ -43,13 +44,16 @@ export interface PlaceRow {
 }
 
 const KINDS: PlaceKind[] = ['village', 'peak', 'town', 'lake'];
+const GEONAMES_REF = 'geonames/';
 const NAME_SEPARATOR = '\t';
 /** The largest radius whose coordinates fit two bytes: steps of 200 m. */
 const GLOBE_RADIUS = 32_767;
 
 export function toPlaceRow(place: Place): PlaceRow {
   return {
-    id: place.id,
+    id: place.id.startsWith(GEONAMES_REF)
+      ? Number(place.id.slice(GEONAMES_REF.length))
+      : place.id,
     hasRef: Number(place.sourceRef !== ''),
     kind: KINDS.indexOf(place.kind),
     name: place.name,
@@ -67,9 +71,10 @@ export function toPlaceRow(place: Place): PlaceRow {
 }
 
 export function fromPlaceRow(row: PlaceRow): Place {
+  const id = typeof row.id === 'number' ? GEONAMES_REF + row.id : row.id;
   return {
-    id: row.id,
-    sourceRef: row.hasRef ? row.id : '',
+    id,
+    sourceRef: row.hasRef ? id : '',
     kind: KINDS[row.kind],
     name: row.name,
     lat: row.microLat / 1e6,
