@@ -13,6 +13,7 @@ import { keepAwake } from '../device/keepAwake';
 import { orientationSensor } from '../device/orientationSensor';
 import { loadPreference, savePreference } from '../device/preferences';
 import { useProvided } from '../hooks/useProvided';
+import { useWatched } from '../hooks/useWatched';
 import {
   SensorMode,
   type SensorModeState,
@@ -38,8 +39,7 @@ function useRememberedMode(mode: SensorMode, viewRestored: boolean): void {
         mode.setActive(viewRestored);
       }
     });
-    return mode.subscribe(() => {
-      const { active } = mode.getState();
+    return mode.state.watch(({ active }) => {
       if (active !== chosen) {
         chosen = active;
         savePreference(PREFERENCE_KEY, active);
@@ -81,11 +81,9 @@ export function SensorModeProvider({
 }
 
 export function useSensorMode(): SensorModeApi {
-  const { subscribe, getState, setActive, setUserPosition } = useProvided(
-    SensorModeContext,
-    'SensorModeProvider',
-  );
-  const state = useSyncExternalStore(subscribe, getState);
+  const mode = useProvided(SensorModeContext, 'SensorModeProvider');
+  const state = useWatched(mode.state);
+  const { setActive, setUserPosition } = mode;
   return useMemo(
     () => ({ ...state, setActive, setUserPosition }),
     [state, setActive, setUserPosition],

@@ -160,7 +160,7 @@ export class LookController {
     const mostDegPerPt = 3 / focalLengthPt(this.shown) / RAD_PER_DEG;
     const damping = Math.min(1, mostDegPerPt / Math.abs(turnPerPt.headingDeg));
     this.sweeps.start(coasting(durationMs), nowMs, share =>
-      this.turn(turnPerPt, share * distancePt * damping),
+      this.coast(turnPerPt, share * distancePt * damping),
     );
   }
 
@@ -204,9 +204,7 @@ export class LookController {
     };
     this.sweeps.start(FLIGHT, nowMs, share => {
       this.zoom(factor ** share, null, null);
-      if (!this.sensor) {
-        this.turn(turn, share);
-      }
+      this.coast(turn, share);
     });
   }
 
@@ -215,8 +213,6 @@ export class LookController {
     if (attitude && this.sensor) {
       this.sensor.add(attitude, smoothing, nowMs);
     } else if (attitude) {
-      // A fling must not run on into the compass correction.
-      this.sweeps.stop();
       this.handOver(nowMs, () => {
         this.sensor = new AttitudeSmoother(attitude, nowMs);
       });
@@ -240,6 +236,13 @@ export class LookController {
       };
     }
     this.show();
+  }
+
+  /** Flings and flights give way to the sensor, and never correct it. */
+  private coast(turn: Turn, share: number): void {
+    if (!this.sensor) {
+      this.turn(turn, share);
+    }
   }
 
   /** In sensor mode the middle stays where the phone points. */

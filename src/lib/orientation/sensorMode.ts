@@ -1,5 +1,6 @@
 import type { Attitude } from '../camera/look';
 import type { LatLon } from '../geodesy/earth';
+import { Watched } from '../signals';
 import { Declination } from './declination';
 import {
   isUsable,
@@ -30,21 +31,17 @@ const SILENT_TICKS = 3;
 
 /** Runs the sensor, and keeps the screen awake, exactly while the mode is on and the view is seen. */
 export class SensorMode {
-  private state: SensorModeState = { active: false, available: true };
+  readonly state = new Watched<SensorModeState>({
+    active: false,
+    available: true,
+  });
+
   private visible = false;
   private userPosition: LatLon | null = null;
   private stopWatching: (() => void) | null = null;
   private readonly declination = new Declination();
-  private readonly listeners = new Set<() => void>();
 
   constructor(private readonly ports: SensorModePorts) {}
-
-  readonly getState = (): SensorModeState => this.state;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   /** An unavailable sensor is tried again: it works, or the hint says why not. */
   readonly setActive = (active: boolean): void => this.change({ active });
@@ -66,13 +63,12 @@ export class SensorMode {
   }
 
   private change(changes: Partial<SensorModeState>): void {
-    this.state = { ...this.state, ...changes };
+    this.state.set({ ...this.state.get(), ...changes });
     this.startOrStop();
-    this.listeners.forEach(listener => listener());
   }
 
   private startOrStop(): void {
-    if (this.state.active && this.visible) {
+    if (this.state.get().active && this.visible) {
       this.stopWatching ??= this.watch();
     } else {
       this.stopWatching?.();
@@ -111,7 +107,7 @@ export class SensorMode {
     const position = this.userPosition ?? this.ports.viewpoint();
     const declinationDeg = position ? this.declination.eastDegAt(position) : 0;
     this.ports.point(trueAttitude(reading, declinationDeg));
-    if (!this.state.available) {
+    if (!this.state.get().available) {
       this.change({ available: true });
     }
   }
