@@ -95,3 +95,10 @@ export function directionTo(eye: GeoPoint, target: GeoPoint): Direction {
       Math.atan(apparentSlope(eye.eleM, target.eleM, rangeM)) / RAD_PER_DEG,
   };
 }
+
+/** The elevation of the sea's horizon: zero or below. */
+export function horizonDeg(eyeM: number): number {
+  return (
+    -Math.atan(2 * Math.sqrt(DROP_PER_M2 * Math.max(0, eyeM))) / RAD_PER_DEG
+  );
+}

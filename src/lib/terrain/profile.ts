@@ -4,6 +4,8 @@ import type { TerrainTile } from './terrainTile';
 
 /** Steeper than any line that a ray can start with. */
 const STRAIGHT_DOWN = -1e9;
+/** A crest just over the highest slope still draws its line below it. */
+const SPARE_SLOPE = 0.005;
 
 /**
  * The terrain that an eye sees along one bearing, as a line from its feet to the
@@ -35,7 +37,27 @@ export class Profile {
     return this.slopeAt(this.count - 1);
   }
 
-  trace(bearingDeg: number): void {
+  /** The first point from `from` on that reaches a sightline; `count` if that meets only sky. */
+  firstReaching(slope: number, from: number): number {
+    const { risesM, rangesM, count } = this;
+    let point = from;
+    while (point < count && risesM[point] < slope * rangesM[point]) {
+      point++;
+    }
+    return point;
+  }
+
+  /** Where a sightline meets the ground, given the first point that reaches it. */
+  rangeAt(slope: number, point: number): number {
+    const { risesM, rangesM } = this;
+    const underM = slope * rangesM[point - 1] - risesM[point - 1];
+    const overM = risesM[point] - slope * rangesM[point];
+    const stepM = rangesM[point] - rangesM[point - 1];
+    return rangesM[point - 1] + (stepM * underM) / (underM + overM);
+  }
+
+  /** Stops early once the terrain has risen over `highestSlope`. */
+  trace(bearingDeg: number, highestSlope: number = Infinity): void {
     const { walker } = this;
     const { rangesM, zooms } = walker.ladder;
     walker.aim(bearingDeg);
@@ -64,6 +86,9 @@ export class Profile {
       this.push(rangeM, riseM, tile);
       horizon = riseM / rangeM;
       lastRung = rung;
+      if (horizon > highestSlope + SPARE_SLOPE) {
+        return;
+      }
     }
     this.closeCrest(lastRung);
   }

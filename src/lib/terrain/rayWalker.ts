@@ -1,5 +1,6 @@
 import { dropM, VIEW_RANGE_M, type GeoPoint } from '../geodesy/earth';
 import { worldWidthM } from '../geodesy/mercator';
+import { clamp } from '../maths';
 import { cellSizeM } from '../pack/heightTile';
 import { GroundTrack } from './groundTrack';
 import type { Terrain } from './terrain';
@@ -21,6 +22,14 @@ export interface Fineness {
 
 /** Sightlines, and the picture at ordinary zoom. */
 export const STANDARD: Fineness = { detail: 600, samplesPerCell: 1.5 };
+
+const FINEST_DOUBLINGS = 3;
+
+/** The detail that keeps cells within about three pixels. */
+export function detailFor(pixelsPerRad: number): number {
+  const doublings = Math.ceil(Math.log2(pixelsPerRad / 3 / STANDARD.detail));
+  return STANDARD.detail * 2 ** clamp(doublings, 0, FINEST_DOUBLINGS);
+}
 
 const FIRST_RUNG_M = 2;
 /** Near the eye, steps are this share of the distance, for one sample to a cell. */

@@ -1,0 +1,8 @@
+in vec3 clipPosition;
+in vec2 texturePosition;
+out vec2 at;
+
+void main() {
+  at = texturePosition;
+  gl_Position = vec4(clipPosition.xy, clipPosition.z - 0.02, clipPosition.z);
+}

@@ -1,0 +1,125 @@
+import { clearingArcM } from '../../lib/camera/eyePath';
+import {
+  destination,
+  RAD_PER_DEG,
+  type GeoPoint,
+} from '../../lib/geodesy/earth';
+import { columnBearing, paintDepthMap } from '../../lib/picture/depthMap';
+import { LIGHT_LEVELS, LightMapper } from '../../lib/picture/lightMap';
+import { noiseTexture } from '../../lib/picture/noise';
+import { survey } from '../../lib/sightlines/survey';
+import type { Landscape } from '../../lib/terrain/landscape';
+import { Profile } from '../../lib/terrain/profile';
+import { ladderFor, RayWalker, STANDARD } from '../../lib/terrain/rayWalker';
+import { MIN_CLEARANCE_M } from '../../lib/terrain/standing';
+import { TerrainCursor } from '../../lib/terrain/terrainCursor';
+import type { DepthReply, DepthRequest, Jobs } from './protocol';
+import { SurfaceSlots } from './surfaceSlots';
+
+/** Every so many columns are tried first, to learn which tiles a picture needs. */
+const SCOUT_STRIDE = 16;
+
+/** Lets waiting messages in. A timer would add 4 ms each time. */
+function breathe(): Promise<void> {
+  return new Promise(resolve => {
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = () => {
+      port1.close();
+      resolve();
+    };
+    port2.postMessage(null);
+  });
+}
+
+export function jobsOn(landscape: Landscape): Jobs {
+  const { terrain } = landscape;
+  const slots = new SurfaceSlots();
+  let latestSurvey = 0;
+
+  function aboveGround(eye: GeoPoint): GeoPoint {
+    const lowestM = new TerrainCursor(terrain).heightAt(eye) + MIN_CLEARANCE_M;
+    return { ...eye, eleM: Math.max(eye.eleM, lowestM) };
+  }
+
+  async function depth(request: DepthRequest): Promise<DepthReply> {
+    const { grid, frame } = request;
+    const ladder = ladderFor(terrain, request.eye.lat, request.fineness);
+    const newWalker = (): RayWalker =>
+      new RayWalker(terrain, aboveGround(request.eye), ladder, false);
+    if (request.patient) {
+      await landscape.settle(() => {
+        const profile = new Profile(newWalker());
+        const topSlope = Math.tan(Math.min(grid.rect.top, 89) * RAD_PER_DEG);
+        for (
+          let column = 0;
+          column < grid.columns + SCOUT_STRIDE;
+          column += SCOUT_STRIDE
+        ) {
+          profile.trace(
+            columnBearing(grid, Math.min(column, grid.columns - 1)),
+            topSlope,
+          );
+        }
+      });
+    }
+    const { slotOf, uploads, placements } = slots.lend(frame);
+    const { result } = landscape.peek(() => {
+      const walker = newWalker();
+      return { ...paintDepthMap(walker, grid, frame, slotOf), eye: walker.eye };
+    });
+    landscape.tidy(request.eye);
+    return { ...result, uploads, placements };
+  }
+
+  return {
+    depth,
+    stand: viewpoint => landscape.stand(viewpoint),
+    ground: position => landscape.groundAt(position),
+    noise: async () => noiseTexture(),
+
+    arc: (from, to) =>
+      landscape.settle(() => {
+        const cursor = new TerrainCursor(terrain);
+        return clearingArcM(from, to, position => cursor.heightAt(position));
+      }),
+
+    outlook: (eye, wedge, detail) => {
+      const mine = ++latestSurvey;
+      const pause = async (): Promise<boolean> => {
+        await breathe();
+        return mine === latestSurvey;
+      };
+      return survey(landscape, eye, { wedge, detail, pause });
+    },
+
+    light: async (centre, sun) => {
+      const mapper = new LightMapper(terrain, centre, sun);
+      for (let level = LIGHT_LEVELS - 1; level >= 0; level--) {
+        await landscape.settle(() => mapper.read(level, 8));
+        await breathe();
+        landscape.peek(() => mapper.read(level, 1));
+        await breathe();
+        mapper.cast(level);
+      }
+      return mapper.map;
+    },
+
+    pick: (eye, { bearingDeg, elevationDeg }, detail) =>
+      landscape.settle(() => {
+        const ladder = ladderFor(terrain, eye.lat, { ...STANDARD, detail });
+        const profile = new Profile(new RayWalker(terrain, eye, ladder, false));
+        const slope = Math.tan(elevationDeg * RAD_PER_DEG);
+        profile.trace(bearingDeg, slope);
+        const point = profile.firstReaching(slope, 1);
+        if (point === profile.count) {
+          return null;
+        }
+        const spot = destination(
+          eye,
+          bearingDeg,
+          profile.rangeAt(slope, point),
+        );
+        return { ...spot, eleM: new TerrainCursor(terrain).heightAt(spot) };
+      }),
+  };
+}
