@@ -1,7 +1,6 @@
-import type { ChunkSource } from '../context/areasApi';
 import type { ChunkFiles } from '../device/chunkFilesApi';
 import { AreaStore } from './areaStore';
-import { createChunkSource, type WorldRelief } from './chunkSource';
+import { DeviceChunkSource, type WorldRelief } from './chunkSource';
 import { AreaOffers } from './downloads/areaOffers';
 import { DownloadQueue, type Presence } from './downloads/downloadQueue';
 import type { PackHost } from './downloads/packHost';
@@ -10,7 +9,7 @@ import type { Repository } from './repository';
 
 export interface AreaServices {
   store: AreaStore;
-  chunkSource: ChunkSource;
+  chunkSource: DeviceChunkSource;
   downloads: DownloadQueue;
   offers: AreaOffers;
 }
@@ -38,7 +37,7 @@ export async function loadAreaServices({
   return {
     store,
     offers,
-    chunkSource: createChunkSource(store, files, relief),
+    chunkSource: new DeviceChunkSource(store, files, relief),
     downloads: new DownloadQueue(store, files, steps, presence),
   };
 }

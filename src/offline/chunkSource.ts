@@ -1,6 +1,7 @@
-import type { ChunkSource } from '../context/areasApi';
 import type { ChunkFiles } from '../device/chunkFilesApi';
+import type { ContentId } from '../lib/downloads/contentId';
 import type { Catalogue, ChunkKey } from '../lib/pack/chunkKey';
+import type { StopListening } from '../lib/signals';
 import type { AreaStore } from './areaStore';
 
 export interface WorldRelief {
@@ -8,58 +9,59 @@ export interface WorldRelief {
   load(): Promise<Record<ChunkKey, string>>;
 }
 
-/** The downloaded chunks, over the relief that ships with the app. */
-export function createChunkSource(
-  store: AreaStore,
-  files: ChunkFiles,
-  relief: WorldRelief,
-): ChunkSource {
-  let merged = { from: {} as Catalogue, catalogue: relief.catalogue };
+/** The view's `ChunkSource`: the downloaded chunks, over the relief that ships with the app. */
+export class DeviceChunkSource {
+  private merged: { from: Catalogue; catalogue: Catalogue } | null = null;
 
-  function drop(id: string): void {
-    // If this fails, the next read of the chunk finds the damage again.
-    store.dropDamaged(id).catch(() => undefined);
+  constructor(
+    private readonly store: AreaStore,
+    private readonly files: ChunkFiles,
+    private readonly relief: WorldRelief,
+  ) {}
+
+  catalogue(): Catalogue {
+    const from = this.store.catalogue;
+    if (this.merged?.from !== from) {
+      this.merged = { from, catalogue: { ...this.relief.catalogue, ...from } };
+    }
+    return this.merged.catalogue;
   }
 
-  return {
-    catalogue() {
-      if (merged.from !== store.catalogue) {
-        const from = store.catalogue;
-        merged = { from, catalogue: { ...relief.catalogue, ...from } };
+  onChange(listener: () => void): StopListening {
+    let announced = this.store.catalogue;
+    return this.store.subscribe(() => {
+      if (announced !== this.store.catalogue) {
+        announced = this.store.catalogue;
+        listener();
       }
-      return merged.catalogue;
-    },
+    });
+  }
 
-    onChange(listener) {
-      let announced = store.catalogue;
-      return store.subscribe(() => {
-        if (announced !== store.catalogue) {
-          announced = store.catalogue;
-          listener();
-        }
-      });
-    },
+  async read(key: ChunkKey): Promise<string> {
+    const id = this.store.catalogue[key];
+    if (!id) {
+      if (key in this.relief.catalogue) {
+        return (await this.relief.load())[key];
+      }
+      throw new Error(`Chunk ${key} is not on the device`);
+    }
+    const base64 = await this.files.read(id);
+    if (base64 === null) {
+      this.drop(id);
+      throw new Error(`Chunk ${key} is damaged`);
+    }
+    return base64;
+  }
 
-    async read(key) {
-      const id = store.catalogue[key];
-      if (!id) {
-        if (key in relief.catalogue) {
-          return (await relief.load())[key];
-        }
-        throw new Error(`Chunk ${key} is not on the device`);
-      }
-      const base64 = await files.read(id);
-      if (base64 === null) {
-        drop(id);
-        throw new Error(`Chunk ${key} is damaged`);
-      }
-      return base64;
-    },
+  reportDamaged(key: ChunkKey): void {
+    const id = this.store.catalogue[key];
+    if (id) {
+      this.drop(id);
+    }
+  }
 
-    reportDamaged(key) {
-      if (store.catalogue[key]) {
-        drop(store.catalogue[key]);
-      }
-    },
-  };
+  private drop(id: ContentId): void {
+    // If this fails, the next read of the chunk finds the damage again.
+    this.store.dropDamaged(id).catch(() => undefined);
+  }
 }

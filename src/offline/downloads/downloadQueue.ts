@@ -1,4 +1,3 @@
-import type { Downloads } from '../../context/areasApi';
 import type { ChunkFiles } from '../../device/chunkFilesApi';
 import { areaCentre, isUnderWay } from '../../lib/downloads/areas';
 import {
@@ -41,7 +40,7 @@ interface Run {
 }
 
 /** The download lifecycle. Areas download one at a time, in the order asked for. */
-export class DownloadQueue implements Downloads {
+export class DownloadQueue {
   /** With each area, its viewer. */
   private readonly waiting = new Map<AreaId, LatLon>();
   private readonly removals = new Map<AreaId, Promise<void>>();
