@@ -77,7 +77,12 @@ export function tileCentre({ z, x, y }: TileId): LatLon {
 
 /** No part of the tile is further than this from its centre. */
 export function tileRadiusM(tile: TileId): number {
-  return (0.75 * worldWidthM(tileCentre(tile).lat)) / 2 ** tile.z;
+  const centre = tileCentre(tile);
+  const { minLat, maxLat, minLon: lon } = tileBounds(tile);
+  return Math.max(
+    distanceM(centre, { lat: minLat, lon }),
+    distanceM(centre, { lat: maxLat, lon }),
+  );
 }
 
 /** Whether any part of a tile may lie within `reachM` of a point. */
