@@ -14,6 +14,8 @@ const MIN_SLACK_M = 15;
 const SLACK_PER_ACCURACY = 2;
 const ALTITUDE_SLACK_M = 20;
 const SETTLE_AFTER_MS = 15_000;
+/** A user who has covered this share of the slack since the last step is still under way. */
+const UNDER_WAY_SHARE = 0.2;
 
 /** `altitudeM` is null on the ground. */
 export function anchorAt(fix: Fix, altitudeM: number | null): Anchor {
@@ -56,10 +58,18 @@ export function dragAnchor(
   if (isBetter) {
     return next;
   }
-  if (offsetM > Math.max(MIN_SLACK_M, SLACK_PER_ACCURACY * fix.accuracyM)) {
+  const slackM = Math.max(MIN_SLACK_M, SLACK_PER_ACCURACY * fix.accuracyM);
+  const catchesUp =
+    anchor.settleAtMs !== null && fix.atMs >= anchor.settleAtMs && !isPoor(fix);
+  if (offsetM > (catchesUp ? slackM * UNDER_WAY_SHARE : slackM)) {
     return { ...next, settleAtMs: fix.atMs + SETTLE_AFTER_MS };
   }
-  const settles =
-    anchor.settleAtMs !== null && fix.atMs >= anchor.settleAtMs && !isPoor(fix);
-  return settles || heightChanged(anchor.viewpoint, altitudeM) ? next : anchor;
+  return catchesUp || heightChanged(anchor.viewpoint, altitudeM)
+    ? next
+    : anchor;
+}
+
+/** Whether the anchor trails the fix by enough to miss a summit under it. */
+export function trails(anchor: Anchor, fix: Fix): boolean {
+  return distanceM(anchor.viewpoint, fix) > Math.max(MIN_SNAP_M, fix.accuracyM);
 }

@@ -1,6 +1,6 @@
 import type { LatLon } from '../geodesy/earth';
 import { showStandIn, takeFix } from './following';
-import { closeWatch, tendReceiver } from './receiverDuty';
+import { closeWatch, needsPosition, tendReceiver } from './receiverDuty';
 import {
   holdsView,
   isGranted,
@@ -29,16 +29,22 @@ function start(before: LocatingState, event: EventOf<'started'>): Step {
   if (opening === 'none') {
     return askForAccess({ ...state, mode: 'seeking', promptWanted: true });
   }
-  const resumed: LocatingState =
-    opening === 'restored' && memory?.following
-      ? {
-          ...state,
-          mode: 'seeking',
-          standIn: memory.estimate,
-          waitingSinceMs: state.nowMs,
-        }
-      : state;
-  return stepTo(resumed, { type: 'checkAccess' });
+  if (opening === 'restored' && memory?.following) {
+    return stepTo(
+      {
+        ...state,
+        mode: 'seeking',
+        standIn: memory.estimate,
+        waitingSinceMs: state.nowMs,
+      },
+      { type: 'checkAccess' },
+    );
+  }
+  return stepTo(
+    state,
+    { type: 'checkAccess' },
+    { type: 'remember', memory: memoryOf(state) },
+  );
 }
 
 function takeCheck(state: LocatingState, access: Access): Step {
@@ -169,12 +175,7 @@ function upkeep(before: LocatingState, after: LocatingState): Effect[] {
   }
   const old = memoryOf(before);
   const memory = memoryOf(after);
-  // A place chosen while idle also replaces the view that the last run followed.
-  if (
-    memory.following !== old.following ||
-    memory.estimate !== old.estimate ||
-    (after.mode === 'idle' && after.chosen !== before.chosen)
-  ) {
+  if (memory.following !== old.following || memory.estimate !== old.estimate) {
     effects.push({ type: 'remember', memory });
   }
   return effects;
@@ -214,7 +215,7 @@ const TICK_MS = 1000;
 /** When the next `tick` is due, in step with the wait for a fix; null if time changes nothing. */
 export function tickDelayMs(state: LocatingState): number | null {
   const ages =
-    state.watch !== null || holdsView(state) || markOf(state) !== null;
+    needsPosition(state) || holdsView(state) || markOf(state) !== null;
   return state.foreground && ages
     ? TICK_MS - ((state.nowMs - state.waitingSinceMs) % TICK_MS)
     : null;

@@ -59,15 +59,15 @@ function remedies(state: LocatingState, reason: PromptReason): Offer[] {
   }
 }
 
-function substitutes(state: LocatingState, reason: PromptReason): Offer[] {
+function substitutes(state: LocatingState): Offer[] {
   // The view is already on something better than an estimate.
-  if (reason === 'poor' || reason === 'approximate' || reason === 'lost') {
+  if (currentFix(state)) {
     return [];
   }
   const offers: Offer[] = [];
   const lastKnownShown =
     state.mode === 'following' || state.standIn === 'lastKnown';
-  if (fixAgeMs(state) !== null && !currentFix(state) && !lastKnownShown) {
+  if (fixAgeMs(state) !== null && !lastKnownShown) {
     offers.push('lastKnown');
   }
   if (state.online && state.standIn !== 'network') {
@@ -83,7 +83,7 @@ export function promptOf(state: LocatingState): Prompt | null {
   }
   const offers: Offer[] = [
     ...remedies(state, reason),
-    ...substitutes(state, reason),
+    ...substitutes(state),
     'search',
   ];
   return {

@@ -12,7 +12,7 @@ const ACCEPTED_AFTER_MS = 1000;
 const REOPEN_SILENT_MS = 15_000;
 const REOPEN_SUSPECT_MS = 5000;
 
-function needsPosition(state: LocatingState): boolean {
+export function needsPosition(state: LocatingState): boolean {
   switch (state.mode) {
     case 'idle':
       return false;
@@ -51,7 +51,7 @@ export function tendReceiver(state: LocatingState): Step {
   const precise = state.access === 'precise';
   if (watch?.precise === precise && !isSilent(state)) {
     return refusedMs !== null && nowMs - watch.openedMs >= ACCEPTED_AFTER_MS
-      ? stepTo({ ...state, refusedMs: null, waitingSinceMs: nowMs })
+      ? stepTo({ ...state, refusedMs: null })
       : stepTo(state);
   }
   if (refusedMs !== null && Math.abs(nowMs - refusedMs) < RETRY_REFUSED_MS) {

@@ -42,8 +42,9 @@ function obstacle(state: LocatingState): Reception | null {
   if (state.asking) {
     return null;
   }
+  // A permission given "only this time" has lapsed: no trouble unless the user is waiting.
   if (state.access === 'unasked') {
-    return { kind: 'idle' };
+    return { kind: state.promptWanted || !state.hasView ? 'denied' : 'idle' };
   }
   if (state.access === 'denied' || state.access === 'blocked') {
     return { kind: state.access };

@@ -1,5 +1,6 @@
+import { trails } from './anchor';
 import { isCurrent } from './fix';
-import { motionFrom } from './fixFilter';
+import { motionFrom, type Motion } from './fixFilter';
 import { arrive, showStandIn } from './following';
 import { promptOf } from './prompt';
 import { closeWatch } from './receiverDuty';
@@ -23,30 +24,43 @@ export function askForAccess(state: LocatingState): Step {
       );
 }
 
+/** What a tap would take the view to; null if it is there already, or no current fix is at hand. */
+function betterBelief(state: LocatingState): Motion | null {
+  const { motion, anchor, nowMs } = state;
+  if (!motion || !currentFix(state)) {
+    return null;
+  }
+  // A tap overrules the filter: the user may know that they have jumped.
+  if (motion.suspect && isCurrent(motion.suspect, nowMs)) {
+    return motionFrom(motion.suspect);
+  }
+  const isThere =
+    state.mode === 'following' && anchor && !trails(anchor, motion.fix);
+  return isThere ? null : motion;
+}
+
 /** Goes to the user if a current fix is at hand, and otherwise starts or carries on seeking. */
 export function goToUser(before: LocatingState): Step {
-  const state = { ...before, promptWanted: true, chosen: null };
-  const { motion, nowMs } = state;
-  const waitingSinceMs = holdsView(state) ? state.waitingSinceMs : nowMs;
-  if (motion && currentFix(state)) {
-    // A tap overrules the filter: the user may know that they have jumped.
-    const { suspect } = motion;
-    const believed =
-      suspect && isCurrent(suspect, nowMs) ? motionFrom(suspect) : motion;
-    if (believed !== motion || state.mode !== 'following') {
-      return arrive({ ...state, tapped: true, waitingSinceMs }, believed);
-    }
+  const state: LocatingState = {
+    ...before,
+    promptWanted: true,
+    chosen: null,
+    waitingSinceMs: holdsView(before) ? before.waitingSinceMs : before.nowMs,
+  };
+  const belief = betterBelief(state);
+  if (belief) {
+    return arrive({ ...state, tapped: true }, belief);
   }
   const seeking: LocatingState =
     state.mode === 'following'
       ? state
-      : { ...state, mode: 'seeking', tapped: true, waitingSinceMs };
+      : { ...state, mode: 'seeking', tapped: true };
   // Even when blocked: asking is harmless, and Android also says so of a dismissed prompt.
   return isGranted(state.access) ? stepTo(seeking) : askForAccess(seeking);
 }
 
 export function tapButton(state: LocatingState): Step {
-  return isCentred(statusOf(state)) && !state.motion?.suspect
+  return isCentred(statusOf(state)) && !betterBelief(state)
     ? stepTo(state, { type: 'setPointing', on: !state.pointing })
     : goToUser(state);
 }
