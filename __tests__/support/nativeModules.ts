@@ -20,3 +20,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@dr.pogodin/react-native-fs', () =>
+  require('../offline/standIns/reactNativeFs'),
+);
+jest.mock('@op-engineering/op-sqlite', () =>
+  require('../offline/standIns/opSqlite'),
+);
