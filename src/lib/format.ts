@@ -64,7 +64,7 @@ export function formatCoordinates({ lat, lon }: LatLon): string {
 
 /** "640 kB", "4.2 MB" or "18 MB": powers of 1000, as both phone systems count. */
 export function formatBytes(bytes: number, language: string): string {
-  if (Math.round(bytes / 1e3) < 1000) {
+  if (Math.ceil(bytes / 1e3) < 1000) {
     return `${formatNumber(Math.ceil(bytes / 1e3), language)} kB`;
   }
   return Math.round(bytes / 1e6) < 1000

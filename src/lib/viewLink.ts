@@ -21,9 +21,9 @@ function numberWithin(
   return v.optional(
     v.pipe(
       v.string(),
-      v.trim(),
-      v.decimal(),
+      v.regex(/\d/),
       v.transform(Number),
+      v.finite(),
       v.minValue(min),
       v.maxValue(max),
     ),
