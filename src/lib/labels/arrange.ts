@@ -1,6 +1,12 @@
 import type { Camera, ScreenPoint, ScreenRect } from '../camera/look';
 import { projector } from '../camera/projection';
-import { directionTo, type Direction, type GeoPoint } from '../geodesy/earth';
+import {
+  directionTo,
+  RAD_PER_DEG,
+  type Direction,
+  type GeoPoint,
+} from '../geodesy/earth';
+import { lerp } from '../maths';
 import type { Caption } from './caption';
 import { clash, type Gaps } from './clash';
 import type { PlannedLabel } from './plan';
@@ -47,7 +53,7 @@ const HYSTERESIS_PT = 8;
 /** This many of the best labels on screen look for another pose as soon as their dot appears. */
 const EAGER_COUNT = 5;
 /** A displaced major summit takes the place of lesser ones this near: they would pass for it. */
-const OUSTING_REACH_PT = 40;
+const OUSTING_REACH_PT = 24;
 /** Labels this far off the screen still hold up the ones above them. */
 const OFFSTAGE_PT = 240;
 const STACK_GAP_PT = 1;
@@ -72,11 +78,11 @@ function bottomOf({ dot, box }: ShownLabel): number {
 /** Towards the sides the lens lifts the skyline into the lowest row; the rows above give way. */
 function stack(candidates: Candidate[]): void {
   const rowOf = ({ planned }: Candidate): number =>
-    planned.pose.sky?.rowDeg ?? 0;
+    planned.pose.sky?.rowDeg ?? planned.subject.direction.elevationDeg;
   const upwards = candidates
-    .filter(({ planned }) => planned.pose.sky)
+    .filter(({ planned }) => planned.subject.anchor)
     .sort((a, b) => rowOf(a) - rowOf(b));
-  for (const upper of upwards) {
+  for (const upper of upwards.filter(({ planned }) => planned.pose.sky)) {
     const { dot, box } = upper.planned;
     let bottomPt = bottomOf(upper.planned);
     for (const lower of upwards) {
@@ -198,11 +204,19 @@ class Arrangement {
       return label;
     }
     // A row is drawn straight, at the height it has in the middle of the screen.
+    const { headingDeg } = this.view.camera;
     const row = this.project({
-      bearingDeg: this.view.camera.headingDeg,
+      bearingDeg: headingDeg,
       elevationDeg: sky.rowDeg,
     });
-    const floorPt = Math.min(dot.y, this.project(sky.crest)?.y ?? dot.y);
+    // Towards the sides, the same box covers fewer degrees of the skyline.
+    const { bearingDeg } = subject.direction;
+    const share = Math.cos((bearingDeg - headingDeg) * RAD_PER_DEG) ** 2;
+    const crest = this.project({
+      bearingDeg: lerp(bearingDeg, sky.crest.bearingDeg, share),
+      elevationDeg: sky.crest.elevationDeg,
+    });
+    const floorPt = Math.min(dot.y, crest?.y ?? dot.y);
     return raisedTo(label, Math.min(row?.y ?? Infinity, floorPt - SKY_GAP_PT));
   }
 

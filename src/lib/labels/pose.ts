@@ -30,18 +30,11 @@ const MAX_TELESCOPE_LEADER_PT = 320;
 const FOREGROUND_PT = 64;
 /** Nearer the skyline than this, a plate would hide the range behind it. */
 const PLATE_ROOM_PT = 34;
+/** Leaders of plates, best first; a negative one hangs its plate below the dot. */
 const PLATE_LEADERS_PT = [9, -9];
-const TELESCOPE_PLATE_LEADERS_PT = [9, -9, 38, -38, 67, -67, -96, -125];
+const MORE_PLATE_LEADERS_PT = [9, -9, -38, 38, -67, -96];
 const BADGE_STEP_PT = 8;
 const BADGE_STEPS = 24;
-
-export function figureOf(box: ScreenRect): Figure {
-  return {
-    box,
-    leaderTopPt: Math.min(0, box.y),
-    leaderBottomPt: Math.max(0, box.y),
-  };
-}
 
 /** The highest point of the skyline from one bearing clockwise to another. */
 function crestBetween(
@@ -148,7 +141,9 @@ export class Poser {
     const { width, height } = plateSize(subject, caption);
     const headroomPt =
       (topRow + 1) * rowPt - subject.direction.elevationDeg * ptPerDeg;
-    const leadersPt = telescope ? TELESCOPE_PLATE_LEADERS_PT : PLATE_LEADERS_PT;
+    const insistent =
+      telescope || subject.role === 'major' || subject.role === 'user';
+    const leadersPt = insistent ? MORE_PLATE_LEADERS_PT : PLATE_LEADERS_PT;
     const inset = height / 2;
     const poses: Pose[] = [];
     for (const leaderPt of leadersPt) {
@@ -167,8 +162,13 @@ export class Poser {
 }
 
 function plate(box: ScreenRect): Pose {
-  const { leaderTopPt, leaderBottomPt } = figureOf(box);
-  return { box, leaderTopPt, leaderBottomPt, form: 'plate', sky: null };
+  return {
+    box,
+    leaderTopPt: Math.min(0, box.y),
+    leaderBottomPt: Math.max(0, box.y),
+    form: 'plate',
+    sky: null,
+  };
 }
 
 function plateSize(
