@@ -4,7 +4,7 @@ import { Readable } from 'node:stream';
 import StreamZip from 'node-stream-zip';
 import type { PlaceKind } from '../../src/lib/place';
 import { summitFame, townFame } from './fame';
-import { decodeText, openBytes } from './sourceText';
+import { decodeText, openBytes, tidy } from './sourceText';
 import type { SourcePlace } from './types';
 
 /** Every town of 500 people or more, as a GeoNames dump. */
@@ -65,7 +65,7 @@ function parseHeightM(text: string): number | null {
 
 function parseRow(line: string): GeoName | null {
   const columns = line.split('\t');
-  if (columns.length < COLUMN_COUNT) {
+  if (columns.length !== COLUMN_COUNT) {
     throw new Error(
       `a GeoNames row has ${COLUMN_COUNT} tab-separated columns, not ${columns.length}`,
     );
@@ -76,14 +76,14 @@ function parseRow(line: string): GeoName | null {
   const sourceRef = `geonames/${parseNumber(id, 'an id', Infinity)}`;
   const population = parseNumber(people || '0', 'a population', Infinity);
   const kind = kindOf(code, population);
-  const name = rawName.normalize('NFC').trim();
+  const name = tidy(rawName);
   if (!kind || !name) {
     return null;
   }
   const lat = parseNumber(latText, 'a latitude', 90);
   const lon = parseNumber(lonText, 'a longitude', 180);
-  const altNames = alternatives
-    .split(',')
+  const altNames = tidy(alternatives)
+    .split(/ ?, ?/)
     .filter(alt => alt && alt !== name && !NOT_A_NAME.test(alt));
   const isSettlement = kind === 'town' || kind === 'village';
   const place: SourcePlace = {
@@ -98,7 +98,7 @@ function parseRow(line: string): GeoName | null {
     elevationM:
       parseHeightM(surveyed) ??
       (kind === 'peak' ? null : parseHeightM(modelled)),
-    countryCode,
+    countryCode: countryCode.trim().toUpperCase(),
     sourceRef,
     importance: isSettlement
       ? townFame(population)
@@ -130,6 +130,9 @@ async function readRows(
         cause,
       });
     }
+  }
+  if (lineNumber === 0) {
+    throw new Error('it is empty');
   }
 }
 

@@ -8,12 +8,13 @@ import { isAtlasScale } from './mapScale';
 import { mergePlaces } from './mergePlaces';
 import { readOsmPbf } from './osmPbf';
 import { coverOf, isWanted, placeOf } from './osmTags';
+import { keepSubSummitNamesWhole } from './subSummits';
 import type { SourceContent, SourcePlace, TaggedFeature } from './types';
 
 export type { CoverPolygon, SourceContent, SourcePlace } from './types';
 
 /** Raised whenever the same files would give other places, which makes packs stale. */
-export const FEATURES_VERSION = 2;
+export const FEATURES_VERSION = 3;
 
 const OSM_CREDIT = '© OpenStreetMap contributors (ODbL)';
 const GEONAMES_CREDIT = 'GeoNames (CC BY 4.0)';
@@ -89,6 +90,7 @@ export async function readFeatures(
     place.countryCode ||= countryAt(place);
   }
   mendHeights(places);
+  keepSubSummitNamesWhole(places);
   return {
     places,
     covers: contents.flatMap(content => content.covers),

@@ -2,6 +2,7 @@ import type { PlaceKind } from '../../src/lib/place';
 import { parseElevationM } from './elevationTag';
 import { lakeFame, summitFame, townFame } from './fame';
 import { measureArea } from './rings';
+import { tidy } from './sourceText';
 import type { CoverPolygon, SourcePlace, TaggedFeature, Tags } from './types';
 
 /** With the population assumed where none is tagged. */
@@ -43,10 +44,6 @@ export function isWanted(tags: Tags): boolean {
 export function coverOf({ tags, shape }: TaggedFeature): CoverPolygon | null {
   const kind = coverKind(tags);
   return kind && shape.type === 'area' ? { kind, rings: shape.rings } : null;
-}
-
-function tidy(name: string): string {
-  return name.normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
 function namesOf(tags: Tags): Pick<SourcePlace, 'name' | 'names' | 'altNames'> {

@@ -20,3 +20,11 @@ export async function* decodeText(
   }
   yield decoder.decode();
 }
+
+/** One line of composed characters, as labels and the index expect. */
+export function tidy(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[\s\0]+/g, ' ')
+    .trim();
+}

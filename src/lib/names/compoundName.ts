@@ -1,5 +1,5 @@
-/** A bare hyphen is no divider: "Chamonix-Mont-Blanc" is one name. */
-const DIVIDER = /\s+[-–—|]\s+|\s*[/;]\s*/;
+/** "Chamonix-Mont-Blanc" is one name, and so is "Punkt 12/3". */
+const DIVIDER = /(?:\s+[-–—|]\s+|\s*[/;]\s*)(?![\s\d])/;
 
 /** "Mont Blanc - Monte Bianco" gives both names. Dividers inside brackets do not count. */
 export function nameParts(name: string): string[] {
