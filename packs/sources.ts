@@ -1,4 +1,4 @@
-import { existsSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 export const PROJECT_ROOT = path.resolve(__dirname, '..');
@@ -22,4 +22,16 @@ export function resolveSources(option?: string): {
     throw new Error(`The sources folder ${dir} does not exist`);
   }
   return { dir, isSample: dir === SAMPLE_SOURCES };
+}
+
+/** The files under a folder, relative to it and sorted, without hidden ones. */
+export function listFiles(dir: string): string[] {
+  return (existsSync(dir) ? readdirSync(dir) : [])
+    .filter(name => !name.startsWith('.'))
+    .sort()
+    .flatMap(name =>
+      statSync(path.join(dir, name)).isDirectory()
+        ? listFiles(path.join(dir, name)).map(inner => path.join(name, inner))
+        : [name],
+    );
 }

@@ -1,0 +1,16 @@
+import type { Progress } from './build';
+
+/** Prints to standard error: one line kept current on a terminal, a line each quarter in a log. */
+export function progressPrinter(): (progress: Progress) => void {
+  const { isTTY } = process.stderr;
+  const stride = isTTY ? 1 : 25;
+  let last = { step: '', line: '' };
+  return ({ step, done, total }) => {
+    const percent = stride * Math.floor((100 * done) / total / stride);
+    const line = total > 1 ? `${step}: ${percent} %` : `${step}…`;
+    if (line === last.line) return;
+    const overLastLine = isTTY && step === last.step ? '\x1b[A\x1b[K' : '';
+    process.stderr.write(`${overLastLine}${line}\n`);
+    last = { step, line };
+  };
+}
