@@ -8,6 +8,7 @@ const TURNING_REPORT_MS = 250;
 export class Reporter {
   /** Null when the app has to be told again, either way. */
   private busy: boolean | null = null;
+  private asked = false;
   private viewIsStale = true;
   private viewSentAtMs = -Infinity;
 
@@ -15,6 +16,7 @@ export class Reporter {
 
   /** The app has asked for something, and waits to hear that it is done. */
   expectAnswer(): void {
+    this.asked = true;
     this.busy = null;
     this.viewIsStale = true;
   }
@@ -24,6 +26,9 @@ export class Reporter {
     view: () => View,
   ): void {
     const { drawn, busy, animating, nowMs } = frame;
+    if (!this.asked) {
+      return;
+    }
     this.viewIsStale ||= drawn;
     const due = !animating || nowMs > this.viewSentAtMs + TURNING_REPORT_MS;
     if (this.viewIsStale && due) {
