@@ -1,3 +1,5 @@
+import { lerp } from '../maths';
+
 /** The tileable texture from which shading invents detail. */
 export const NOISE_SIDE = 512;
 export const NOISE_CELLS = 32;
@@ -81,4 +83,20 @@ function scatterMounds(bytes: Uint8ClampedArray): void {
       }
     }
   }
+}
+
+/** The noise at a position in cells, from about -1 to 1, read as the GPU reads it. */
+export function noiseValue(texture: Uint8Array, x: number, y: number): number {
+  const px = x * CELL_PX - 0.5;
+  const py = y * CELL_PX - 0.5;
+  const left = Math.floor(px);
+  const low = Math.floor(py);
+  const across = px - left;
+  const west = (left & (NOISE_SIDE - 1)) * 4;
+  const east = ((left + 1) & (NOISE_SIDE - 1)) * 4;
+  const south = (low & (NOISE_SIDE - 1)) * NOISE_SIDE * 4;
+  const north = ((low + 1) & (NOISE_SIDE - 1)) * NOISE_SIDE * 4;
+  const below = lerp(texture[south + west], texture[south + east], across);
+  const above = lerp(texture[north + west], texture[north + east], across);
+  return (lerp(below, above, py - low) - 128) / 127;
 }

@@ -1,3 +1,5 @@
+import type { Camera } from '../camera/look';
+import { focalLengthPt } from '../camera/projection';
 import type { AngleRect } from './angleRect';
 
 /** A patch's side in pixels, with a gutter of one on each side for filtering. */
@@ -11,6 +13,15 @@ const GRID_RATIO = 2 ** (1 / 4);
 export interface PatchSpot {
   strip: number;
   row: number;
+}
+
+/** Filtering blurs a picture that is no finer than the screen. */
+const OVERSAMPLING = 1.1;
+
+/** The pixels to a radian that a sharp view needs. A wide one stretches toward its edges. */
+export function densityFor(camera: Camera, pixelRatio: number): number {
+  const halfPt = Math.max(camera.widthPt, camera.heightPt) / 2;
+  return Math.hypot(focalLengthPt(camera), halfPt) * pixelRatio * OVERSAMPLING;
 }
 
 /** The number of strips round the circle that gives at least this many pixels to a radian. */

@@ -37,7 +37,10 @@ export interface SurveyOptions {
 }
 
 /** The skyline only tells labels where the sky is. */
-const SKYLINE_FINENESS = { detail: 150, samplesPerCell: 1 };
+const SKYLINE_FINENESS = { detail: 150, samplesPerCell: 1, nearStep: 0.2 };
+
+/** Sightlines meet no invented detail, so the near ground needs few samples. */
+const NEAR_STEP = 0.1;
 
 function overlaps(
   wedge: Wedge,
@@ -71,7 +74,11 @@ export async function survey(
   const targets = targetsBySector(eye, places);
   const skylineDeg = new Float32Array(SECTORS * SKYLINE_STEPS_PER_SECTOR);
   const skylineLadder = ladderFor(terrain, eye.lat, SKYLINE_FINENESS);
-  const ladder = ladderFor(terrain, eye.lat, { ...STANDARD, detail });
+  const ladder = ladderFor(terrain, eye.lat, {
+    ...STANDARD,
+    detail,
+    nearStep: NEAR_STEP,
+  });
   const found: BareSight[] = [];
   for (let sector = 0; sector < SECTORS; sector++) {
     if (!overlaps(wedge, (sector + 0.5) * SECTOR_DEG, SECTOR_DEG / 2)) {

@@ -18,10 +18,23 @@ export interface Fineness {
   detail: number;
   /** Samples for each cell crossed. */
   samplesPerCell: number;
+  /** Close to the eye, steps are this share of the distance. */
+  nearStep: number;
+}
+
+/** Takes something off the near ground. */
+export interface Carving {
+  readonly reachM: number;
+  aim(bearingDeg: number): void;
+  depthM(cursor: TerrainCursor, rangeM: number, slope: number): number;
 }
 
 /** Sightlines, and the picture at ordinary zoom. */
-export const STANDARD: Fineness = { detail: 600, samplesPerCell: 1.5 };
+export const STANDARD: Fineness = {
+  detail: 600,
+  samplesPerCell: 1.5,
+  nearStep: 0.014,
+};
 
 const FINEST_DOUBLINGS = 3;
 
@@ -32,8 +45,7 @@ export function detailFor(pixelsPerRad: number): number {
 }
 
 const FIRST_RUNG_M = 2;
-/** Near the eye, steps are this share of the distance, for one sample to a cell. */
-const NEAR_GROWTH = 0.03;
+const SHORTEST_STEP_M = 1;
 /** A coarse tile's ridges may be this many of its cells lower than the real ones. */
 const STAND_IN_ERROR_CELLS = 0.4;
 
@@ -54,7 +66,7 @@ export interface Ladder {
 export function ladderFor(
   terrain: Terrain,
   lat: number,
-  { detail, samplesPerCell }: Fineness,
+  { detail, samplesPerCell, nearStep }: Fineness,
 ): Ladder {
   const rangesM = [];
   const zooms = [];
@@ -67,7 +79,10 @@ export function ladderFor(
     }
     rangesM.push(rangeM);
     zooms.push(zoom);
-    rangeM += Math.min(rangeM * NEAR_GROWTH, cellM) / samplesPerCell;
+    rangeM += Math.min(
+      Math.max(rangeM * nearStep, SHORTEST_STEP_M),
+      cellM / samplesPerCell,
+    );
   }
   return { rangesM: Float64Array.from(rangesM), zooms: Uint8Array.from(zooms) };
 }
@@ -88,6 +103,7 @@ export class RayWalker {
     readonly eye: GeoPoint,
     readonly ladder: Ladder,
     private readonly wary: boolean,
+    private readonly carving: Carving | null = null,
   ) {
     this.track = new GroundTrack(eye);
     this.cursor = new TerrainCursor(terrain);
@@ -96,12 +112,23 @@ export class RayWalker {
 
   aim(bearingDeg: number): void {
     this.track.aim(bearingDeg);
+    this.carving?.aim(bearingDeg);
     this.rung = -1;
   }
 
   riseAt(rangeM: number, zoom: number): number {
     this.cursor.moveTo(this.track.x.at(rangeM), this.track.y.at(rangeM), zoom);
-    return this.cursor.heightM() - dropM(rangeM) - this.eye.eleM;
+    return this.carved(
+      rangeM,
+      this.cursor.heightM() - dropM(rangeM) - this.eye.eleM,
+    );
+  }
+
+  private carved(rangeM: number, riseM: number): number {
+    const { carving } = this;
+    return carving && rangeM > 0 && rangeM < carving.reachM
+      ? riseM - carving.depthM(this.cursor, rangeM, riseM / rangeM)
+      : riseM;
   }
 
   riseAtRung(rung: number): number {
@@ -131,9 +158,13 @@ export class RayWalker {
         : 0;
       if (topM + doubtM >= lineM) {
         const heightM = cursor.heightM();
-        if (heightM > lineM || topM === UNKNOWN_TOP_M) {
+        const riseM =
+          heightM > lineM
+            ? this.carved(rangeM, heightM - levelM)
+            : heightM - levelM;
+        if (riseM > slope * rangeM || topM === UNKNOWN_TOP_M) {
           this.rung = rung;
-          this.riseM = heightM - levelM;
+          this.riseM = riseM;
           return true;
         }
         rung++;

@@ -14,6 +14,9 @@ export function zoomForCell(cellM: number, lat: number): number {
 
 /** A position on the terrain that is cheap to move a little. */
 export class TerrainCursor {
+  /** On the Mercator unit square. */
+  x = 0.5;
+  y = 0.5;
   tile: TerrainTile;
   /** Within `tile`, in cells. */
   column = 0.5;
@@ -39,6 +42,8 @@ export class TerrainCursor {
     if (tileX !== this.tileX || tileY !== this.tileY || zoom !== this.zoom) {
       this.enter(tileX, tileY, zoom);
     }
+    this.x = x;
+    this.y = y;
     this.column = x * this.cellsPerWorld - this.originColumn;
     this.row = y * this.cellsPerWorld - this.originRow;
   }

@@ -7,6 +7,7 @@ import {
   type AngleRect,
 } from '../../lib/picture/angleRect';
 import {
+  densityFor,
   PATCH_INNER_PX,
   spotsIn,
   stripsWithin,
@@ -48,12 +49,12 @@ const PATCHES_ON_SCREEN = 100;
 const PATCHES_AHEAD = 200;
 const RUNS_AT_ONCE = 2;
 const FADE_MS = 240;
-const MOVING_SAMPLES_PER_CELL = 0.6;
+const GLIMPSED = { ...STANDARD, samplesPerCell: 0.6, nearStep: 0.035 };
 
 /** A coarse picture all round, so that a fast turn never meets a blank. */
 const RING: SheetPlan = {
   strips: 6,
-  fineness: { detail: 150, samplesPerCell: 1 },
+  fineness: { detail: 150, samplesPerCell: 1, nearStep: 0.05 },
   rowsPerPt: 0.3,
 };
 const ALL_ROUND: AngleRect = { left: 0, right: 360, bottom: -90, top: 60 };
@@ -166,8 +167,7 @@ export class Scenery {
     if (!this.darkroom.glimpseUnderWay) {
       const { stage, camera, pixelRatio } = frame;
       const grid = glimpseGrid(camera, pixelRatio, this.pace.glimpsePixels);
-      const fineness = { ...STANDARD, samplesPerCell: MOVING_SAMPLES_PER_CELL };
-      this.darkroom.orderGlimpse(stage, grid, fineness, !hurried);
+      this.darkroom.orderGlimpse(stage, grid, GLIMPSED, !hurried);
     }
   }
 
@@ -192,7 +192,7 @@ export class Scenery {
   private sheetFor({ stage, camera, pixelRatio }: SceneryFrame): Sheet {
     const focalPt = focalLengthPt(camera);
     const strips = stripsWithin(
-      focalPt * pixelRatio,
+      densityFor(camera, pixelRatio),
       this.view,
       PATCHES_ON_SCREEN,
     );

@@ -18,6 +18,7 @@ import {
   LIGHT_SIDE,
   type LightMap,
 } from '../../lib/picture/lightMap';
+import { HUMMOCKS } from '../../lib/picture/hummocks';
 import { NOISE_CELLS, NOISE_SIDE } from '../../lib/picture/noise';
 import { SURFACE_SLOTS } from '../../lib/picture/surface';
 import { skyColour, toLinear } from '../../lib/sky/daylight';
@@ -45,6 +46,10 @@ const CONSTANTS = [
     LIGHT_LEVELS,
     LIGHT_LEVEL_RATIO,
   }).map(([name, value]) => [name, value.toFixed(1)]),
+  ...Object.entries(HUMMOCKS).map(([name, value]) => [
+    `HUMMOCKS_${name}`,
+    `float(${value})`,
+  ]),
 ]
   .map(([name, value]) => `#define ${name} ${value}`)
   .join('\n');

@@ -1,6 +1,7 @@
 // What grows or lies on the ground. Ice and water are mapped; the rest follows
 // from height, slope and latitude, with noise on every threshold.
 
+uniform vec3 sunward;
 uniform float treeLineM;
 uniform float snowLineM;
 uniform float dryness;
@@ -18,7 +19,7 @@ struct Cover {
 
 vec3 meadowColour(Ground ground, Detail detail, float overTreesM) {
   vec3 lush = mix(srgb(0x76944E), srgb(0x718650), ramp(-750.0, 200.0, overTreesM));
-  float parched = ramp(100.0, 900.0, overTreesM + 280.0 * detail.medium + 130.0 * detail.fine + 70.0 * ground.convexity);
+  float parched = ramp(100.0, 900.0, overTreesM + 280.0 * detail.medium + 130.0 * detail.fine + 70.0 * ground.convexity - 420.0 * detail.hollow);
   vec3 grass = mix(lush, srgb(0x9A9466), parched);
   vec3 desert = mix(srgb(0xB89E78), srgb(0xA07F60), ramp(-0.6, 0.6, detail.broad + 0.4 * detail.beds));
   float dry = ramp(0.15, 0.85, dryness + 0.2 * dryness * (detail.medium + ground.convexity));
@@ -32,12 +33,12 @@ void addForest(inout Cover cover, Ground ground, Detail detail, float overTreesM
   vec3 trees = srgb(0x3B5838) * exp(0.22 * detail.medium + 0.25 * detail.fine);
   float amount = ramp(0.25, 0.7, density);
 #ifndef DRAFT
-  float distinct = resolved(8.0, ground.pixelM);
+  float distinct = resolved(5.0, ground.pixelM);
   if (distinct * density > 0.0) {
-    // Single trees: lit tips over dark gaps, thinning out toward the tree line.
-    float crown = noiseAt(ground.position / 11.0).w;
-    amount = mix(amount, ramp(0.0, 0.08, crown + 0.95 * density - 0.8), distinct);
-    trees *= mix(1.0, 0.35 + 2.1 * crown, distinct);
+    // Single trees, with lit tips over dark gaps. They thin out toward the tree line.
+    vec2 tree = meetMound(ground, 10.0, mix(10.0, 26.0, density), mix(0.95, 0.12, density), normalize(sunward.xy));
+    amount = mix(amount, tree.x > 0.0 ? 1.0 : ramp(0.5, 0.9, density), distinct);
+    trees *= mix(1.0, (0.4 + 1.9 * tree.x) * (1.0 + 0.55 * tree.y), distinct);
   }
 #endif
   cover.colour = mix(cover.colour, trees, amount);
@@ -48,7 +49,7 @@ void addStone(inout Cover cover, Ground ground, Detail detail, Surroundings arou
   float near = ramp(2500.0, 400.0, ground.rangeM);
   float barrenM = 0.65 * (snowLineM - treeLineM);
   float jitterM = 150.0 * detail.medium + 140.0 * detail.fine + near * 80.0 * detail.grain;
-  float exposureM = slopeDeg * mix(3.0, 9.0, near) + 25.0 * ground.convexity - 400.0 * near;
+  float exposureM = slopeDeg * mix(3.0, 9.0, near) + 25.0 * ground.convexity - 470.0 * near - 130.0 * detail.hollow;
   float scree = max(
     ramp(-1.0, 1.0, (overTreesM - barrenM + jitterM + exposureM) / mix(170.0, 50.0, near)),
     ramp(0.1, 0.3, around.iceNearby * (1.0 + 0.9 * detail.broad + 0.6 * detail.medium))
@@ -63,7 +64,7 @@ void addStone(inout Cover cover, Ground ground, Detail detail, Surroundings arou
   vec3 stone = mix(srgb(0x6C6E70), srgb(0x877E6E), ramp(-0.7, 0.7, detail.broad + 0.5 * detail.beds));
   stone *= 1.0 + 0.15 * detail.medium + 0.16 * detail.beds + 0.08 * detail.ribs + 0.17 * detail.ledges;
   cover.colour = mix(cover.colour, tint * stone, rock);
-  cover.roughness = mix(cover.roughness, 0.17 * detail.broken, rock);
+  cover.roughness = mix(cover.roughness, 0.15 * detail.broken, rock);
 }
 
 void addSnowAndIce(inout Cover cover, Ground ground, Detail detail, float slopeDeg) {
@@ -90,7 +91,7 @@ void addSnowAndIce(inout Cover cover, Ground ground, Detail detail, float slopeD
 }
 
 Cover coverOf(Ground ground, Detail detail, Surroundings around) {
-  float slopeDeg = degrees(atan(length(ground.rise)));
+  float slopeDeg = degrees(atan(length(ground.rise + 0.8 * detail.hummockRise)));
   float overTreesM = ground.heightM - treeLineM + 150.0 * detail.broad - 110.0 * poleward * ground.rise.y;
   Cover cover = Cover(meadowColour(ground, detail, overTreesM), 0.035 * detail.rolling, 0.0, 0.0);
   addForest(cover, ground, detail, overTreesM, slopeDeg);

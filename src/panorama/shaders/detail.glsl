@@ -17,6 +17,9 @@ struct Detail {
   // Tilted beds of rock.
   float beds;
   float ledges;
+  // The slope of the hollows cut into near ground, and how deep in one the point lies.
+  vec2 hummockRise;
+  float hollow;
 };
 
 // The value, its two slopes, and the height of scattered mounds.
@@ -27,34 +30,82 @@ vec4 noiseAt(vec2 cell) {
 
 // Detail smaller than a few pixels fades out, or it would sparkle.
 float resolved(float sizeM, float pixelM) {
-  return ramp(1.3, 4.0, sizeM / pixelM);
+  return ramp(1.0, 2.8, sizeM / pixelM);
 }
 
 #ifndef DRAFT
+// Noise in three dimensions, so that steep faces get no streaks: two slices of the texture, blended by height.
+vec4 solidNoise(vec2 cell, float level) {
+  const vec2 SLICE_STEP = vec2(7.31, 12.77);
+  float slice = floor(level);
+  float t = level - slice;
+  vec3 below = noiseAt(cell + mod(slice, 64.0) * SLICE_STEP).xyz;
+  vec3 above = noiseAt(cell + mod(slice + 1.0, 64.0) * SLICE_STEP).xyz;
+  float blend = t * t * (3.0 - 2.0 * t);
+  float evenly = 1.0 + 1.5 * blend * (1.0 - blend);
+  return evenly * vec4(mix(below, above, blend), (above.x - below.x) * 6.0 * t * (1.0 - t));
+}
+
 void addOctaves(inout Detail detail, Ground ground, float footprintM) {
   const mat2 TURN = mat2(0.737, 0.676, -0.676, 0.737);
   mat2 axes = mat2(1.0);
   float sizeM = 420.0;
-  // Shearing by height keeps the pattern from streaking down steep faces.
-  vec2 shear = vec2(0.9, 0.0) * ground.heightM;
+  float levelM = ground.heightM + dot(ground.position, vec2(0.11, -0.07));
   for (int octave = 0; octave < 10; octave++) {
     float weight = resolved(sizeM, footprintM);
     if (weight <= 0.0) {
       break;
     }
     float order = float(octave);
-    vec4 noise = noiseAt((axes * ground.position + shear) / sizeM + order * 5.3);
+    float squash = octave > 3 ? 1.1 : 0.6;
+    vec4 noise = solidNoise(axes * ground.position / sizeM + order * 5.3, squash * levelM / sizeM);
     float value = weight * noise.x;
-    vec2 slope = weight * (noise.yz * axes + 0.45 * noise.y * ground.rise);
+    vec2 slope = weight * (noise.yz * axes + squash * noise.w * ground.rise);
     detail.broad += value * exp2(-0.75 * order);
     detail.medium += value * (octave > 1 ? exp2(-0.4 * (order - 2.0)) : 0.0);
     detail.fine += value * (octave > 3 ? exp2(-0.2 * (order - 4.0)) : 0.0);
     detail.grain += octave > 5 ? value : 0.0;
     detail.rolling += slope * (octave == 0 ? 0.5 : 0.85);
-    detail.broken -= octave > 0 ? slope * clamp(noise.x * 9.0, -1.0, 1.0) : vec2(0.0);
+    detail.broken -= octave > 0 ? slope * clamp(noise.x * 12.0, -1.0, 1.0) : vec2(0.0);
     sizeM *= 0.45;
     axes = TURN * axes;
   }
+}
+
+// The lighting of what hummocks.ts cuts into the ground.
+void addHummocks(inout Detail detail, Ground ground) {
+  const mat2 TURN = mat2(0.8, 0.6, -0.6, 0.8);
+  float share = ramp(HUMMOCKS_noneAbove, HUMMOCKS_fullBelow, ground.view.z / length(ground.view.xy))
+    * ramp(HUMMOCKS_noneBeyondM, HUMMOCKS_fullWithinM, ground.rangeM) * (1.0 - ground.ice - ground.water);
+  mat2 axes = mat2(1.0);
+  float widthM = HUMMOCKS_widestM;
+  for (float octave = 0.0; octave < HUMMOCKS_octaves && share > 0.0; octave++) {
+    float weight = share * ramp(HUMMOCKS_tooSmall, HUMMOCKS_largeEnough, widthM / ground.rangeM);
+    vec4 noise = noiseAt(axes * ground.position / widthM);
+    float depth = sqrt(noise.x * noise.x + 0.005);
+    detail.hummockRise -= weight * HUMMOCKS_depth * noise.x / depth * (noise.yz * axes);
+    detail.hollow += weight * (depth - 0.3);
+    widthM *= HUMMOCKS_ratio;
+    axes = TURN * axes;
+  }
+}
+
+// Mounds stand up from the ground, so the ray is followed back through them. Returns the
+// height at which it meets one (0 if none), and how much that side faces the sun.
+vec2 meetMound(Ground ground, float spacingM, float tallM, float smallest, vec2 sunBearing) {
+  const int STEPS = 9;
+  vec2 outward = normalize(ground.view.xy);
+  float descent = dot(ground.rise, outward) - ground.view.z / length(ground.view.xy);
+  vec2 back = -outward * min(tallM / max(descent, 0.02), 6.0 * spacingM);
+  for (int probe = STEPS; probe > 0; probe--) {
+    float level = (float(probe) - 0.5) / float(STEPS);
+    vec2 cell = (ground.position + back * level) / spacingM;
+    float mound = noiseAt(cell).w;
+    if (mound > mix(smallest, 1.0, level)) {
+      return vec2(level, clamp(9.0 * (mound - noiseAt(cell + 0.08 * sunBearing).w), -1.0, 1.0));
+    }
+  }
+  return vec2(0.0);
 }
 
 // Creased noise drawn out along one of a few fixed directions: its height, and its slope.
@@ -99,12 +150,13 @@ void addBeds(inout Detail detail, Ground ground) {
 #endif
 
 Detail detailOn(Ground ground) {
-  Detail detail = Detail(0.0, 0.0, 0.0, 0.0, vec2(0.0), vec2(0.0), 0.0, vec2(0.0), 0.0, 0.0);
+  Detail detail = Detail(0.0, 0.0, 0.0, 0.0, vec2(0.0), vec2(0.0), 0.0, vec2(0.0), 0.0, 0.0, vec2(0.0), 0.0);
 #ifndef DRAFT
   float facing = abs(dot(normalize(vec3(-ground.rise, 1.0)), ground.view));
-  addOctaves(detail, ground, ground.pixelM * pow(max(facing, 0.03), -0.45));
+  addOctaves(detail, ground, ground.pixelM * pow(max(facing, 0.03), -0.33));
   addRibs(detail, ground);
   addBeds(detail, ground);
+  addHummocks(detail, ground);
 #endif
   return detail;
 }

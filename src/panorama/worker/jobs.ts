@@ -5,6 +5,9 @@ import {
   type GeoPoint,
 } from '../../lib/geodesy/earth';
 import { columnBearing, paintDepthMap } from '../../lib/picture/depthMap';
+import { tileIsWithin, type TileId } from '../../lib/geodesy/mercator';
+import type { GroundFrame } from '../../lib/picture/groundFrame';
+import { HUMMOCKS, Hummocks } from '../../lib/picture/hummocks';
 import { LIGHT_LEVELS, LightMapper } from '../../lib/picture/lightMap';
 import { noiseTexture } from '../../lib/picture/noise';
 import { survey } from '../../lib/sightlines/survey';
@@ -35,17 +38,31 @@ export function jobsOn(landscape: Landscape): Jobs {
   const { terrain } = landscape;
   const slots = new SurfaceSlots();
   let latestSurvey = 0;
+  let noise: Uint8Array | null = null;
 
   function aboveGround(eye: GeoPoint): GeoPoint {
     const lowestM = new TerrainCursor(terrain).heightAt(eye) + MIN_CLEARANCE_M;
     return { ...eye, eleM: Math.max(eye.eleM, lowestM) };
   }
 
+  /** There are none in the draft picture, which comes before the noise. */
+  async function hummocksRound(
+    eye: GeoPoint,
+    frame: GroundFrame,
+  ): Promise<Hummocks | null> {
+    const isNear = (tile: TileId): boolean =>
+      tileIsWithin(tile, eye, HUMMOCKS.noneBeyondM);
+    return (
+      noise && new Hummocks(noise, frame, eye, await landscape.placesIn(isNear))
+    );
+  }
+
   async function depth(request: DepthRequest): Promise<DepthReply> {
     const { grid, frame } = request;
     const ladder = ladderFor(terrain, request.eye.lat, request.fineness);
+    const hummocks = await hummocksRound(request.eye, frame);
     const newWalker = (): RayWalker =>
-      new RayWalker(terrain, aboveGround(request.eye), ladder, false);
+      new RayWalker(terrain, aboveGround(request.eye), ladder, false, hummocks);
     if (request.patient) {
       await landscape.settle(() => {
         const profile = new Profile(newWalker());
@@ -75,7 +92,7 @@ export function jobsOn(landscape: Landscape): Jobs {
     depth,
     stand: viewpoint => landscape.stand(viewpoint),
     ground: position => landscape.groundAt(position),
-    noise: async () => noiseTexture(),
+    noise: async () => (noise = noiseTexture()).slice(),
 
     arc: (from, to) =>
       landscape.settle(() => {
