@@ -32,7 +32,13 @@ const RECIPES: Recipe[] = [
   },
   {
     name: 'worldRelief',
-    inputs: ['packs', 'src/lib/pack'],
+    inputs: [
+      'packs/worldRelief.ts',
+      'packs/relief',
+      'packs/elevation',
+      'packs/tileMaker.ts',
+      'src/lib/pack',
+    ],
     write: async () =>
       (await import('../packs/worldRelief')).writeWorldRelief(),
   },

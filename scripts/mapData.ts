@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { ensurePacks } from '../packs/build';
 import { ensureNameIndex } from '../packs/nameIndex';
+import { progressPrinter } from '../packs/progress';
 import type { AreaId } from '../src/lib/pack/area';
 import { fromRoot } from './paths';
 
@@ -13,7 +14,9 @@ export interface MapData {
 }
 
 export async function ensureMapData(sourcesDir: string): Promise<MapData> {
-  const { packDir, placesFile, areas } = await ensurePacks(sourcesDir);
+  const { packDir, placesFile, areas } = await ensurePacks(sourcesDir, {
+    onProgress: progressPrinter(),
+  });
   const nameIndexFile = fromRoot(
     'build/names',
     `${path.basename(packDir)}.sqlite`,

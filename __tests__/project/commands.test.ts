@@ -40,7 +40,9 @@ describe('the check of phone bundles', () => {
       sourcemap: true,
       sourcefile: file,
     });
-    return unfitForPhones(code, JSON.parse(map));
+    return unfitForPhones(code, {
+      sections: [{ offset: { line: 0, column: 0 }, map: JSON.parse(map) }],
+    });
   }
 
   it.each([

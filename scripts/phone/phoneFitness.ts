@@ -1,5 +1,7 @@
+import path from 'node:path';
 import { SourceMap, type SourceMapPayload } from 'node:module';
 import { parseSync, traverse, types } from '@babel/core';
+import { fromRoot } from '../paths';
 
 /** Browsers or Node have these; Hermes and React Native do not. */
 const MISSING_GLOBALS = new Set([
@@ -24,7 +26,14 @@ const MISSING_INTL = new Set([
 ]);
 
 /** Uses inside libraries that the app never reaches, by file. */
-const UNREACHED: [file: RegExp, name: string][] = [];
+const UNREACHED: [file: RegExp, name: string][] = [
+  // Only in its checks of graphemes and words.
+  [/^node_modules\/valibot\//, 'Intl.Segmenter'],
+  // Only in the `relativetime` and `list` formats, and in `dir()`, which catches the error.
+  [/^node_modules\/i18next\//, 'Intl.RelativeTimeFormat'],
+  [/^node_modules\/i18next\//, 'Intl.ListFormat'],
+  [/^node_modules\/i18next\//, 'Intl.Locale'],
+];
 
 const NOT_FOR_PHONES = [
   /\.web\.[jt]sx?$/,
@@ -71,14 +80,26 @@ function usesOfMissing(code: string): Use[] {
   return uses;
 }
 
-/** What in a bundle would fail on a phone. The map's sources are relative to the project. */
-export function unfitForPhones(code: string, map: SourceMapPayload): string[] {
-  const sourceMap = new SourceMap(map);
+/** Metro's source map, with a section for each module. */
+export interface BundleMap {
+  sections: { map: SourceMapPayload }[];
+}
+
+function inProject(file: string): string {
+  return path.relative(fromRoot(), file).replaceAll(path.sep, '/');
+}
+
+/** What in a bundle would fail on a phone. */
+export function unfitForPhones(code: string, map: BundleMap): string[] {
+  // Node reads sectioned maps, though its types do not say so.
+  const sourceMap = new SourceMap(map as unknown as SourceMapPayload);
   const uses = usesOfMissing(code).map(({ name, at, isTest }) => {
     const { line, column } = at.loc!.start;
     const entry = sourceMap.findEntry(line - 1, column);
     const file =
-      'originalSource' in entry ? entry.originalSource : 'The bundle';
+      'originalSource' in entry
+        ? inProject(entry.originalSource)
+        : 'The bundle';
     return {
       name,
       file,
@@ -96,9 +117,10 @@ export function unfitForPhones(code: string, map: SourceMapPayload): string[] {
         ([pattern, unreached]) => unreached === name && pattern.test(file),
       ),
   );
-  const strays = map.sources.filter(file =>
-    NOT_FOR_PHONES.some(pattern => pattern.test(file)),
-  );
+  const strays = map.sections
+    .flatMap(section => section.map.sources)
+    .map(inProject)
+    .filter(file => NOT_FOR_PHONES.some(pattern => pattern.test(file)));
   return [
     ...strays.map(
       file => `${file} is in the bundle, but is not written for phones`,

@@ -46,7 +46,7 @@ export async function buildReleaseBundle(
     ],
     ...['--platform', platform, '--dev', 'false', '--minify', 'false'],
     ...['--bundle-output', script, '--assets-dest', folder],
-    ...['--sourcemap-output', mapFile, '--sourcemap-sources-root', fromRoot()],
+    ...['--sourcemap-output', mapFile],
   ]);
 
   const problems = unfitForPhones(
