@@ -48,6 +48,7 @@ describe('displayName', () => {
     [everest, 'hi', 'सगरमाथा'],
     [everest, 'zh', '珠穆朗玛峰'],
     [everest, 'fr', 'Everest'],
+    [placeNamed('Mönch', { names: { en: 'monch' } }), 'en', 'Mönch'],
     [placeNamed('富士山'), 'en', '富士山'],
     [placeNamed('Chamonix-Mont-Blanc'), 'en', 'Chamonix-Mont-Blanc'],
     [

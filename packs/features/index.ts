@@ -1,5 +1,5 @@
-import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
+import { listFiles } from '../sources';
 import { countryAt } from './countries';
 import { readGeoJson } from './geoJson';
 import { readGeoNames, WORLD_TOWNS_FILE } from './geoNames';
@@ -19,9 +19,9 @@ export const FEATURES_VERSION = 3;
 const OSM_CREDIT = '© OpenStreetMap contributors (ODbL)';
 const GEONAMES_CREDIT = 'GeoNames (CC BY 4.0)';
 const BORDERS_CREDIT = 'Natural Earth (public domain)';
-/** Hidden files, and the notes that come with data. */
+/** The notes and checksums that come with data. */
 const NOT_DATA =
-  /^(\.|readme|licen[cs]e|credits|thumbs\.db|desktop\.ini)|\.(md5?|sha\d*)$/i;
+  /^(readme|licen[cs]e|credits|thumbs\.db|desktop\.ini)|\.(md5?|sha\d*)$/i;
 
 function contentOf(features: TaggedFeature[]): SourceContent {
   const places = features.flatMap(feature => placeOf(feature) ?? []);
@@ -61,13 +61,9 @@ function readSourceFile(file: string): Promise<SourceContent> {
 }
 
 function dataFilesIn(dir: string): string[] {
-  return (existsSync(dir) ? readdirSync(dir, { withFileTypes: true }) : [])
-    .filter(({ name }) => !NOT_DATA.test(name))
-    .flatMap(entry => {
-      const file = path.join(dir, entry.name);
-      return entry.isDirectory() ? dataFilesIn(file) : [file];
-    })
-    .sort();
+  return listFiles(dir)
+    .filter(file => !NOT_DATA.test(path.basename(file)))
+    .map(file => path.join(dir, file));
 }
 
 /**

@@ -21,7 +21,7 @@ const RING_ROLES = ['outer', 'inner', ''];
 
 /** The library throws on damaged input, which inside a stream would end the process. */
 class PbfParser extends OSMTransform {
-  _transform(
+  override _transform(
     chunk: Buffer,
     encoding: BufferEncoding,
     done: TransformCallback,

@@ -1,5 +1,6 @@
 import type { Place } from '../place';
 import { nameParts } from './compoundName';
+import { foldName } from './foldName';
 
 const SCRIPTS = {
   latin: /[a-z\u00c0-\u024f\u1e00-\u1eff]/i,
@@ -66,10 +67,12 @@ export function displayName(
 ): string {
   const subtags = language.split('-');
   const translated = translation(names, subtags);
-  if (translated) {
-    return nameParts(translated)[0];
-  }
   const parts = nameParts(name);
+  if (translated) {
+    // Some translations are only the local name typed carelessly: "monch".
+    const [first] = nameParts(translated);
+    return parts.find(part => foldName(part) === foldName(first)) ?? first;
+  }
   const local =
     parts.find(part => isInScriptOf(subtags[0], part)) ?? parts.find(isLatin);
   if (local) {
