@@ -2,26 +2,21 @@ import { useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import page from '../generated/panoramaPage.json';
-import { PAGE_RECEIVER, type ToPage } from '../panorama/messages';
-import type { PanoramaFrameProps } from './panoramaFrameApi';
+import {
+  PAGE_BASE_URL,
+  scriptFor,
+  type PanoramaFrameProps,
+} from './panoramaFrameApi';
 
-/** A new source object would reload the page. The address only gives it an origin. */
-const SOURCE = { html: page.html, baseUrl: 'https://localhost/' };
+/** A new source object would reload the page. */
+const SOURCE = { html: page.html, baseUrl: PAGE_BASE_URL };
 
 /** An address outside this list would be opened in the browser, not refused. */
 const ANY_ORIGIN = ['*'];
 
 /** iOS asks about the page's own load too, and Android reports a blank one first. */
 function isThePage({ url }: { url: string }): boolean {
-  return url === SOURCE.baseUrl || url === 'about:blank';
-}
-
-/** WebKit warns unless a script ends in a plain value. */
-function scriptFor(messages: ToPage[]): string {
-  const calls = messages.map(
-    message => `window.${PAGE_RECEIVER}(${JSON.stringify(message)});`,
-  );
-  return `${calls.join('')}true`;
+  return url === PAGE_BASE_URL || url === 'about:blank';
 }
 
 /** The renderer page in a WebView that only shows: it takes no touches and goes nowhere. */

@@ -1,3 +1,4 @@
+import { Emitter, type StopListening } from '../lib/signals';
 import type { ToPage } from '../panorama/messages';
 import type { PageLink } from './pageLink';
 
@@ -14,6 +15,7 @@ function isStep(input: ToPage): boolean {
 /** Sends input at the pace at which the page takes it, so that no backlog can build up. */
 export class InputQueue {
   private readonly latestSteps = new Map<ToPage['type'], ToPage>();
+  private readonly events = new Emitter<{ touched: undefined }>();
   private unconfirmed = 0;
   private lastInputMs = -Infinity;
 
@@ -28,7 +30,15 @@ export class InputQueue {
     return Date.now() - this.lastInputMs < STEERING_MS;
   }
 
+  /** A finger has come down on the view, which closes whatever menu is open. */
+  onTouch(listener: () => void): StopListening {
+    return this.events.on('touched', listener);
+  }
+
   push(input: ToPage): void {
+    if (input.type === 'drag' && input.phase === 'start') {
+      this.events.emit('touched', undefined);
+    }
     if (!this.link.isReady) {
       return;
     }

@@ -54,11 +54,11 @@ export function PanoramaView(): ReactElement {
                   onRetry={() => host.link.retry()}
                 />
               )}
-              {!stopped && !hasViewpoint && <Welcome />}
               <LocatePrompt />
               <AreaBanner />
             </>
           }
+          headline={!hasViewpoint && <Welcome />}
           corner={<ViewpointCorner />}
           buttons={<ViewButtons hasView={hasViewpoint && !stopped} />}
           barActions={barActions}

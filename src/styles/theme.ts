@@ -41,7 +41,7 @@ export function floatingSurface(palette: Palette): ViewStyle {
   return {
     backgroundColor: palette.floating,
     borderRadius: radius.control,
-    boxShadow: '0 2px 8px rgba(8, 20, 36, 0.18)',
+    boxShadow: `0 0 0 1px ${palette.floatingEdge}, 0 1px 6px rgba(8, 20, 36, 0.2)`,
   };
 }
 

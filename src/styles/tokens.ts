@@ -9,6 +9,8 @@ export interface Palette {
   surface: string;
   /** Controls that float over the 3D view. */
   floating: string;
+  /** Their outline, which parts a dark control from dark terrain. */
+  floatingEdge: string;
   text: string;
   textSecondary: string;
   border: string;
@@ -28,6 +30,7 @@ export const dayPalette: Palette = {
   background: '#FFFFFF',
   surface: '#F8F9FA',
   floating: 'rgba(255, 255, 255, 0.95)',
+  floatingEdge: 'rgba(8, 20, 36, 0.06)',
   text: '#111827',
   textSecondary: '#666666',
   border: '#D3D3D3',
@@ -45,6 +48,7 @@ export const nightPalette: Palette = {
   background: '#101214',
   surface: '#1A1F23',
   floating: 'rgba(26, 31, 35, 0.95)',
+  floatingEdge: 'rgba(255, 255, 255, 0.14)',
   text: '#F9FAFB',
   textSecondary: '#E5E7EB',
   border: '#2B3137',
@@ -71,15 +75,17 @@ export const MIN_TOUCH_PT = 44;
 /** The drawn scene that stands in until there is terrain to show. Ridges run from far to near. */
 export const skies = {
   day: {
-    zenith: '#2459A6',
+    zenith: '#173F86',
+    deep: '#3170C2',
     high: '#5F9FDD',
     horizon: '#DCE9F2',
     snow: '#F4F6F9',
     ridges: ['#8FB2DA', '#5C8DB5', '#2C7189', '#0B5258'],
   },
   dusk: {
-    zenith: '#1B2552',
-    high: '#465A9C',
+    zenith: '#111838',
+    deep: '#2C3B78',
+    high: '#6A6CA8',
     horizon: '#F0B4AC',
     snow: '#FBD5C8',
     ridges: ['#7F7AA8', '#525C8C', '#2C4060', '#13262F'],

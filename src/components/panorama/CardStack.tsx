@@ -34,11 +34,11 @@ export function CardStack({ style, children }: CardStackProps): ReactElement {
 }
 
 /** A scroll view clips, so it leaves this much round the cards for their shadows. */
-const SHADOW_PT = space.gutter;
+const SHADOW_PT = space.gutter / 2;
 
 const styles = StyleSheet.create({
   stack: { flexGrow: 0, flexShrink: 1, marginHorizontal: -SHADOW_PT },
-  reach: { marginTop: -SHADOW_PT },
+  reach: { marginTop: -SHADOW_PT, marginBottom: SHADOW_PT },
   sides: { paddingHorizontal: SHADOW_PT },
   ends: { paddingVertical: SHADOW_PT },
   cards: { gap: space.gutter },

@@ -14,6 +14,8 @@ interface ControlLayoutProps {
   status: ReactNode;
   /** Cards in the sky. */
   notices: ReactNode;
+  /** Takes the sky, if there is room, and sends the notices down to the thumb. */
+  headline: ReactNode;
   /** Bottom left. */
   corner: ReactNode;
   /** Bottom right. */
@@ -23,7 +25,7 @@ interface ControlLayoutProps {
 
 /** With less height than this, notices need the room beside the buttons too. */
 const ROOMY_HEIGHT_PT = 700;
-const WIDEST_NOTICE_PT = 400;
+const WIDEST_NOTICE_PT = 430;
 
 export function useLandscape(): boolean {
   const { width, height } = useSafeAreaFrame();
@@ -34,6 +36,7 @@ export function useLandscape(): boolean {
 export function ControlLayout({
   status,
   notices,
+  headline,
   corner,
   buttons,
   barActions,
@@ -45,7 +48,16 @@ export function ControlLayout({
   const safeHeight = height - top - bottom;
   const roomy = !landscape && safeHeight / fontScale >= ROOMY_HEIGHT_PT;
 
-  const noticeStack = <CardStack style={styles.notices}>{notices}</CardStack>;
+  const spring = (
+    <View style={[styles.through, styles.spring]}>{headline}</View>
+  );
+  const sky = (
+    <>
+      {headline && spring}
+      <CardStack style={styles.notices}>{notices}</CardStack>
+      {!headline && spring}
+    </>
+  );
   const statusStack = (
     <View style={[styles.through, styles.status]}>{status}</View>
   );
@@ -68,18 +80,13 @@ export function ControlLayout({
     >
       {landscape ? bar : statusStack}
       <View style={[styles.through, styles.fill]}>
-        {roomy && noticeStack}
-        <View
-          style={[
-            styles.through,
-            styles.row,
-            roomy ? styles.lower : styles.fill,
-          ]}
-        >
-          <View style={[styles.through, styles.fill]}>
-            {!roomy && noticeStack}
-            <View style={[styles.through, styles.spring]} />
-            {corner}
+        {roomy && sky}
+        <View style={[styles.through, styles.row, !roomy && styles.fill]}>
+          <View style={[styles.through, styles.fill, styles.low]}>
+            {!roomy && sky}
+            <View style={[styles.through, !roomy && styles.corner]}>
+              {corner}
+            </View>
           </View>
           <View style={[styles.through, styles.side]}>
             {landscape && statusStack}
@@ -98,9 +105,11 @@ const styles = StyleSheet.create({
   safeArea: { position: 'absolute', padding: space.gutter, gap: space.gutter },
   row: { flexDirection: 'row', gap: space.gutter },
   fill: { flex: 1 },
-  lower: { flexGrow: 1 },
+  low: { justifyContent: 'flex-end' },
+  // What the user has just opened comes before the notices, but leaves them a sign.
+  corner: { maxHeight: '80%' },
   spring: { flexGrow: 1 },
   side: { maxWidth: '45%', alignItems: 'flex-end' },
   status: { maxWidth: '100%', alignItems: 'flex-end', gap: space.s },
-  notices: { maxWidth: WIDEST_NOTICE_PT + 2 * space.gutter },
+  notices: { maxWidth: WIDEST_NOTICE_PT },
 });

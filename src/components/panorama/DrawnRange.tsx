@@ -32,8 +32,9 @@ export function DrawnRange(): ReactElement {
     >
       <Defs>
         <LinearGradient id="sky" x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0.2" stopColor={sky.zenith} />
-          <Stop offset="0.42" stopColor={sky.high} />
+          <Stop offset="0" stopColor={sky.zenith} />
+          <Stop offset="0.37" stopColor={sky.deep} />
+          <Stop offset="0.46" stopColor={sky.high} />
           <Stop offset="0.57" stopColor={sky.horizon} />
         </LinearGradient>
       </Defs>

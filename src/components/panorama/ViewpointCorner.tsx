@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePanoramaHost, useViewpoint } from '../../context/PanoramaContext';
 import { ToastSlot } from '../common/ToastSlot';
@@ -8,9 +8,10 @@ import { ViewpointCard } from './ViewpointCard';
 
 /** The viewpoint's card, with its menu and the toast stacked above it. */
 export function ViewpointCorner(): ReactElement {
-  const { viewer } = usePanoramaHost();
+  const { viewer, input } = usePanoramaHost();
   const viewpoint = useViewpoint();
   const [menuOpen, setMenuOpen] = useState(false);
+  useEffect(() => input.onTouch(() => setMenuOpen(false)), [input]);
   return (
     <View style={styles.corner}>
       <CardStack>
