@@ -6,7 +6,7 @@ import { FloatingCard } from '../common/FloatingCard';
 
 interface BannerCardProps {
   title: string;
-  detail: string;
+  detail?: string;
   isTrouble?: boolean;
   /** Shown under the text. */
   progress?: ReactNode;
@@ -31,12 +31,14 @@ export function BannerCard({
         >
           {title}
         </AppText>
-        <AppText variant="small" tone="secondary">
-          {detail}
-        </AppText>
+        {detail !== undefined && (
+          <AppText variant="small" tone="secondary">
+            {detail}
+          </AppText>
+        )}
         {progress}
       </View>
-      {children}
+      {children && <View style={styles.actions}>{children}</View>}
     </FloatingCard>
   );
 }
@@ -48,5 +50,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.gutter,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 170, gap: 2 },
+  // The words take the spare room of a shared line; buttons fill a line of their own.
+  words: { flexGrow: 1000, flexShrink: 1, flexBasis: 170, gap: 2 },
+  actions: { flexGrow: 1, flexShrink: 1, gap: space.s },
 });

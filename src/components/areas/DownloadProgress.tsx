@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSettings } from '../../context/SettingsContext';
+import { formatBytes } from '../../lib/format';
 import type { Area } from '../../lib/records';
 import { themed } from '../../styles/theme';
 import { radius } from '../../styles/tokens';
+import { AppText } from '../common/AppText';
 
 interface DownloadProgressProps {
   area: Area;
@@ -13,6 +16,7 @@ export function DownloadProgress({
   area: { bytesDone, bytesTotal },
 }: DownloadProgressProps): ReactElement {
   const { t } = useTranslation('areas');
+  const { language } = useSettings().settings;
   const styles = useStyles();
   const percent = bytesTotal && Math.floor((100 * bytesDone) / bytesTotal);
   return (
@@ -24,9 +28,16 @@ export function DownloadProgress({
       aria-valuemax={100}
       aria-valuenow={percent}
       testID="download-progress"
-      style={styles.track}
     >
-      <View style={[styles.done, { width: `${percent}%` }]} />
+      <AppText variant="small" tone="secondary">
+        {t('amount', {
+          done: formatBytes(bytesDone, language),
+          total: formatBytes(bytesTotal, language),
+        })}
+      </AppText>
+      <View style={styles.track}>
+        <View style={[styles.done, { width: `${percent}%` }]} />
+      </View>
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDownloads } from '../../context/AreasContext';
@@ -45,7 +44,6 @@ export function MissingArea({ viewer }: MissingAreaProps): ReactElement {
     <BannerCard title={t('missing.title')} detail={t('missing.online')}>
       <PillButton
         testID="download-area"
-        icon={Download}
         label={
           offer.kind === 'available'
             ? t('downloadSized', { size: formatBytes(offer.bytes, language) })

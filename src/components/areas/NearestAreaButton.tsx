@@ -33,11 +33,7 @@ export function NearestAreaButton({
     <PillButton
       kind="secondary"
       testID="nearest-area"
-      label={
-        area.name
-          ? t('nearest.named', { name: area.name, distance })
-          : t('nearest.unnamed', { distance })
-      }
+      label={t('nearest', { distance })}
       onPress={() =>
         panorama.move({
           viewpoint: standingAt(centre, SUMMIT_SNAP_M),

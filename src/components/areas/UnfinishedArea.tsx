@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDownloads } from '../../context/AreasContext';
-import { useSettings } from '../../context/SettingsContext';
 import { useOnline } from '../../hooks/useOnline';
 import { isUnderWay } from '../../lib/downloads/areas';
-import { formatBytes } from '../../lib/format';
 import type { LatLon } from '../../lib/geodesy/earth';
 import type { Area } from '../../lib/records';
 import { PillButton } from '../common/PillButton';
@@ -24,7 +22,6 @@ export function UnfinishedArea({
   viewer,
 }: UnfinishedAreaProps): ReactElement {
   const { t } = useTranslation('areas');
-  const { language } = useSettings().settings;
   const downloads = useDownloads();
   const online = useOnline();
   const { status, failureReason, bytesDone, bytesTotal } = area;
@@ -32,16 +29,13 @@ export function UnfinishedArea({
   const failure = failureReason && failureText(t, failureReason);
   const isDamaged = failureReason === 'damagedOnDevice';
   const hasProgress = bytesTotal > 0 && !isDamaged;
-  const amount = t('amount', {
-    done: formatBytes(bytesDone, language),
-    total: formatBytes(bytesTotal, language),
-  });
-  const restart = bytesDone > 0 ? 'resume' : 'tryAgain';
+  const hasNothingToResume = failure !== null && bytesDone === 0;
+  const restart = hasNothingToResume ? 'tryAgain' : 'resume';
 
   return (
     <BannerCard
       title={failure?.title ?? t(`status.${status}`)}
-      detail={[failure?.hint, hasProgress && amount].filter(Boolean).join(' ')}
+      detail={failure?.hint}
       isTrouble={failure !== null}
       progress={hasProgress && <DownloadProgress area={area} />}
     >
@@ -57,9 +51,7 @@ export function UnfinishedArea({
         <>
           <PillButton
             testID="resume-download"
-            label={t(
-              isDamaged ? 'downloadAgain' : failure ? restart : 'resume',
-            )}
+            label={t(isDamaged ? 'downloadAgain' : restart)}
             onPress={() => downloads.start(area.id, viewer)}
           />
           {!online && <NearestAreaButton from={viewer} />}

@@ -100,29 +100,35 @@ export class ChunkTransfer {
     }
   }
 
-  /** Keeps the sound chunks, and gives the others. */
+  /** Keeps the sound chunks, and gives the others. No write outlives it. */
   private async keep(
     chunks: ChunkEntry[],
     part: FilePart,
   ): Promise<ChunkEntry[]> {
-    const damaged: ChunkEntry[] = [];
-    for (const chunk of chunks.filter(each => this.wanted.delete(each))) {
-      const start = chunk.offset - part.offset;
-      const end = start + chunk.length;
-      if (
-        start >= 0 &&
-        end <= part.content.size &&
-        (await this.tools.files.write(
-          chunk.sha256,
-          part.content.slice(start, end),
-        ))
-      ) {
-        this.unrecorded.push(contentIdOf(chunk.sha256));
-      } else {
-        damaged.push(chunk);
-        this.wanted.add(chunk);
-      }
-    }
+    const claimed = chunks.filter(chunk => this.wanted.delete(chunk));
+    const written = await Promise.all(
+      claimed.map(chunk =>
+        this.write(chunk, part).catch(error => this.fail(error)),
+      ),
+    );
+    const damaged = claimed.filter((_, at) => written[at] === false);
+    damaged.forEach(chunk => this.wanted.add(chunk));
     return damaged;
+  }
+
+  private async write(chunk: ChunkEntry, part: FilePart): Promise<boolean> {
+    const start = chunk.offset - part.offset;
+    const end = start + chunk.length;
+    const isSound =
+      start >= 0 &&
+      end <= part.content.size &&
+      (await this.tools.files.write(
+        chunk.sha256,
+        part.content.slice(start, end),
+      ));
+    if (isSound) {
+      this.unrecorded.push(contentIdOf(chunk.sha256));
+    }
+    return isSound;
   }
 }
