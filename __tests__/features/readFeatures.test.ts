@@ -154,7 +154,7 @@ test("a short list without ids is precise, and a gazetteer's whole minutes are r
   ]);
 });
 
-test('the tops of one mountain keep their whole names', async () => {
+test('the lower tops of one mountain keep their whole names', async () => {
   const { places } = await read({
     'a.geojson': geoJson(
       point(7.5, 45.9, peak('Tsan - Nord', 3351)),
@@ -163,7 +163,7 @@ test('the tops of one mountain keep their whole names', async () => {
     ),
   });
   expect(places.map(place => place.name)).toEqual([
-    'Tsan, Nord',
+    'Tsan - Nord',
     'Tsan, Sud',
     'Redessau - Rotspitz',
   ]);

@@ -49,6 +49,18 @@ describe('displayName', () => {
     [everest, 'zh', '珠穆朗玛峰'],
     [everest, 'fr', 'Everest'],
     [placeNamed('Mönch', { names: { en: 'monch' } }), 'en', 'Mönch'],
+    [
+      placeNamed('Dufourspitze Monte Rosa', {
+        altNames: ['Monte Rosa', 'Dufourspitze'],
+      }),
+      'en',
+      'Dufourspitze',
+    ],
+    [
+      placeNamed('Lyskamm West', { altNames: ['Lyskamm'] }),
+      'en',
+      'Lyskamm West',
+    ],
     [placeNamed('富士山'), 'en', '富士山'],
     [placeNamed('Chamonix-Mont-Blanc'), 'en', 'Chamonix-Mont-Blanc'],
     [

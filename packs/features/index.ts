@@ -14,7 +14,7 @@ import type { SourceContent, SourcePlace, TaggedFeature } from './types';
 export type { CoverPolygon, SourceContent, SourcePlace } from './types';
 
 /** Raised whenever the same files would give other places, which makes packs stale. */
-export const FEATURES_VERSION = 3;
+export const FEATURES_VERSION = 4;
 
 const OSM_CREDIT = '© OpenStreetMap contributors (ODbL)';
 const GEONAMES_CREDIT = 'GeoNames (CC BY 4.0)';

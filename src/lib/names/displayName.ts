@@ -57,12 +57,10 @@ function translation(
     : (names[subtags.join('-')] ?? translation(names, subtags.slice(0, -1)));
 }
 
-/**
- * The one name to show a reader: their language's, else the local name in their
- * script, else one in Latin letters, else the local name as it is.
- */
-export function displayName(
-  { name, names, altNames }: Pick<Place, 'name' | 'names' | 'altNames'>,
+type Names = Pick<Place, 'name' | 'names' | 'altNames'>;
+
+function nameForReader(
+  { name, names, altNames }: Names,
   language: string,
 ): string {
   const subtags = language.split('-');
@@ -83,4 +81,19 @@ export function displayName(
     .map(tag => names[tag]);
   const foreign = [names.en ?? '', ...romanised, ...altNames];
   return [...foreign, ...Object.values(names)].find(isLatin) ?? parts[0];
+}
+
+/**
+ * The one name to show a reader: their language's, else the local name in their
+ * script, else one in Latin letters, else the local name as it is.
+ */
+export function displayName(place: Names, language: string): string {
+  const name = nameForReader(place, language);
+  // Two names may be joined by a mere space: "Dufourspitze Monte Rosa".
+  const first = place.altNames.find(
+    alt =>
+      name.startsWith(`${alt} `) &&
+      place.altNames.includes(name.slice(alt.length + 1)),
+  );
+  return first ?? name;
 }
