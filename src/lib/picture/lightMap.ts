@@ -12,7 +12,7 @@ import { TerrainCursor, zoomForCell } from '../terrain/terrainCursor';
 /**
  * Light is worked out on nested square grids round the eye, whose rows run away from
  * the sun: one pass along a row then casts every shadow on it. Each cell has four
- * bytes: clearance over the shadow, height over the land around, ice nearby, and a spare.
+ * bytes: clearance over the shadow, height over the land around, and the share of ice near and far.
  */
 export const LIGHT_SIDE = 640;
 export const LIGHT_LEVELS = 3;
@@ -22,7 +22,8 @@ export const LIGHT_LEVEL_RATIO = 4;
 /** A shadow's edge widens by this much for each metre from what casts it. */
 const PENUMBRA = 0.014;
 const RELIEF_BLUR_CELLS = 7;
-const ICE_BLUR_CELLS = 3;
+const NEAR_ICE_M = 170;
+const FAR_ICE_M = 560;
 const HALF = LIGHT_SIDE / 2;
 
 export interface LightMap {
@@ -121,10 +122,12 @@ export class LightMapper {
       bytes[base + cell * 4 + 1] =
         128 + (heightsM[cell] - blurred[cell]) * reliefGain;
     }
-    this.blur(this.ice, level === 0 ? ICE_BLUR_CELLS : 1);
-    for (let cell = 0; cell < blurred.length; cell++) {
-      bytes[base + cell * 4 + 2] = blurred[cell] * 255;
-    }
+    [NEAR_ICE_M, FAR_ICE_M].forEach((reachM, channel) => {
+      this.blur(this.ice, Math.round(reachM / cellM));
+      for (let cell = 0; cell < blurred.length; cell++) {
+        bytes[base + cell * 4 + 2 + channel] = blurred[cell] * 255;
+      }
+    });
   }
 
   private castShadows(base: number, cellM: number): void {

@@ -20,7 +20,7 @@ const TRUE_SLOPE_CELL_M = 55;
 export function surfaceOf(tile: TerrainTile): Uint8Array {
   const { heightsM: h, cover } = tile;
   const cellM = cellSizeM(tile.z, tileCentre(tile).lat);
-  const gain = Math.max(1, cellM / TRUE_SLOPE_CELL_M) ** 0.17 / cellM;
+  const gain = Math.max(1, cellM / TRUE_SLOPE_CELL_M) ** 0.08 / cellM;
   const bytes = new Uint8ClampedArray(TILE_NODES ** 2 * 4);
   const last = TILE_NODES - 1;
   for (let row = 0; row <= last; row++) {

@@ -34,16 +34,16 @@ const STOPS_DEG = [0, 6.5, 13, 22, 52];
 const MOODS: Mood[] = [
   {
     sunDeg: -13,
-    sunLight: [0.1, 0.125, 0.2],
-    skyLight: [0.04, 0.056, 0.125],
-    haze: 0x1b2748,
+    sunLight: [0.16, 0.2, 0.31],
+    skyLight: [0.045, 0.066, 0.15],
+    haze: 0x212f56,
     glow: 0x000000,
-    away: [0x27345a, 0x1b2747, 0x131d39, 0x0d152d, 0x070c1e],
-    toward: [0x2c3a62, 0x1d2a4c, 0x141e3b, 0x0d152d, 0x070c1e],
+    away: [0x3c4c7c, 0x25335c, 0x172242, 0x0d152d, 0x070c1e],
+    toward: [0x405182, 0x273660, 0x182344, 0x0d152d, 0x070c1e],
   },
   {
     sunDeg: -5,
-    sunLight: [0.11, 0.09, 0.12],
+    sunLight: [0.16, 0.15, 0.22],
     skyLight: [0.09, 0.115, 0.26],
     haze: 0x3a4474,
     glow: 0x2a1408,

@@ -2,6 +2,7 @@
 // from height, slope and latitude, with noise on every threshold.
 
 uniform vec3 sunward;
+uniform float eyeM;
 uniform float treeLineM;
 uniform float snowLineM;
 uniform float dryness;
@@ -11,7 +12,7 @@ uniform float poleward;
 struct Cover {
   vec3 colour;
   // The slope that its texture adds.
-  vec2 roughness;
+  vec3 roughness;
   // Snow and ice.
   float white;
   float water;
@@ -28,10 +29,12 @@ vec3 meadowColour(Ground ground, Detail detail, float overTreesM) {
 
 void addForest(inout Cover cover, Ground ground, Detail detail, float overTreesM, float slopeDeg) {
   float belowLine = ramp(110.0, -110.0, overTreesM + 90.0 * detail.medium + 60.0 * detail.fine - 45.0 * detail.ribs);
-  float unfarmed = ramp(4.0, 15.0, slopeDeg + 11.0 * detail.broad + 4.0 * detail.medium);
+  float unfarmed = ramp(5.0, 17.0, slopeDeg + 11.0 * detail.broad + 2.0 * detail.medium);
   float density = belowLine * unfarmed * ramp(0.75, 0.3, dryness + 0.15 * detail.broad);
+  // Trees at the viewer's feet could not stand up far enough to look like trees.
+  density *= ramp(250.0, 700.0, length(vec2(ground.rangeM, eyeM - ground.heightM)));
   vec3 trees = srgb(0x3B5838) * exp(0.22 * detail.medium + 0.25 * detail.fine);
-  float amount = ramp(0.25, 0.7, density);
+  float amount = ramp(0.2, 0.85, density);
 #ifndef DRAFT
   float distinct = resolved(5.0, ground.pixelM);
   if (distinct * density > 0.0) {
@@ -62,24 +65,27 @@ void addStone(inout Cover cover, Ground ground, Detail detail, Surroundings arou
   float bareness = 5.0 * ramp(100.0, 900.0, overTreesM) - 11.0 * ramp(300.0, -300.0, overTreesM);
   float rock = ramp(34.0, 40.0, slopeDeg + bareness + 7.0 * detail.medium + 5.0 * detail.ribs + 2.0 * ground.convexity);
   vec3 stone = mix(srgb(0x6C6E70), srgb(0x877E6E), ramp(-0.7, 0.7, detail.broad + 0.5 * detail.beds));
-  stone *= 1.0 + 0.15 * detail.medium + 0.16 * detail.beds + 0.08 * detail.ribs + 0.17 * detail.ledges;
+  stone *= 1.0 + 0.15 * detail.medium + 0.11 * detail.beds + 0.08 * detail.ribs + 0.1 * detail.ledges;
   cover.colour = mix(cover.colour, tint * stone, rock);
-  cover.roughness = mix(cover.roughness, 0.15 * detail.broken, rock);
+  cover.roughness = mix(cover.roughness, 0.17 * detail.broken, rock);
 }
 
-void addSnowAndIce(inout Cover cover, Ground ground, Detail detail, float slopeDeg) {
+void addSnowAndIce(inout Cover cover, Ground ground, Detail detail, Surroundings around, float slopeDeg) {
   float shadyM = -200.0 * poleward * ground.rise.y;
   float overLineM = ground.heightM - snowLineM + 200.0 * detail.broad + 110.0 * detail.medium;
   float lyingM = overLineM + shadyM - 60.0 * ground.convexity - 110.0 * detail.ribs;
-  float holdsDeg = mix(29.0, 49.0, ramp(-180.0, 620.0, lyingM));
-  float ledges = (6.0 * detail.beds + 10.0 * detail.ledges) * ramp(28.0, 42.0, slopeDeg);
-  float shedsDeg = min(slopeDeg, 50.0) + 8.0 * detail.ribs + 6.0 * detail.medium + 10.0 * detail.fine + 5.0 * detail.grain + ledges + ground.convexity;
+  float holdsDeg = mix(29.0, 49.0, ramp(-180.0, 620.0, lyingM)) + 5.0 * ramp(30.0, 120.0, ground.pixelM);
+  float ledges = (4.0 * detail.beds + 8.0 * detail.ledges) * ramp(28.0, 42.0, slopeDeg);
+  float shedsDeg = min(slopeDeg, 49.0) + 8.0 * detail.ribs + 6.0 * detail.medium + 10.0 * detail.fine + 5.0 * detail.grain + ledges + ground.convexity;
   float snow = ramp(-30.0, 30.0, lyingM) * ramp(3.5, -3.0, shedsDeg - holdsDeg);
 
   float tooSteep = ramp(1.15, 1.7, length(ground.rise) + 0.4 * detail.medium);
   float ice = ramp(0.44, 0.56, ground.ice + (0.2 * detail.medium + 0.1 * detail.fine) * ramp(0.0, 0.2, ground.ice) - 0.6 * tooSteep);
   float firn = ramp(-480.0, -150.0, overLineM);
   float debris = max(0.7 * ramp(-650.0, -1050.0, overLineM), 0.55 * ramp(1.0, 0.6, ground.ice + 0.15 * detail.medium));
+  // Moraines run parallel to a glacier's banks.
+  float stripes = sin(around.iceAround * 31.0 + 0.5 * detail.medium) * sin(around.iceAround * 11.0 + 1.0);
+  debris = max(debris, 0.7 * ramp(0.15, 0.9, stripes + 0.3 * detail.medium) * ramp(16.0, 6.0, slopeDeg));
   vec3 bareIce = mix(srgb(0xB6C8D2), srgb(0xD9E2E6), ramp(-0.8, 0.8, 0.6 * detail.medium + ground.convexity));
   vec3 glacier = mix(bareIce * (1.0 + 0.07 * detail.fine), srgb(0x96938F), debris);
 
@@ -96,7 +102,7 @@ Cover coverOf(Ground ground, Detail detail, Surroundings around) {
   Cover cover = Cover(meadowColour(ground, detail, overTreesM), 0.035 * detail.rolling, 0.0, 0.0);
   addForest(cover, ground, detail, overTreesM, slopeDeg);
   addStone(cover, ground, detail, around, overTreesM, slopeDeg);
-  addSnowAndIce(cover, ground, detail, slopeDeg);
+  addSnowAndIce(cover, ground, detail, around, slopeDeg);
   cover.water = ramp(0.46, 0.54, ground.water + 0.06 * detail.medium);
   return cover;
 }

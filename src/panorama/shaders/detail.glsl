@@ -9,8 +9,8 @@ struct Detail {
   float fine;
   float grain;
   // Slopes of rolling and of broken relief.
-  vec2 rolling;
-  vec2 broken;
+  vec3 rolling;
+  vec3 broken;
   // Ribs (positive) and gullies down the fall line, and the slope that they add.
   float ribs;
   vec2 ribRise;
@@ -51,7 +51,7 @@ void addOctaves(inout Detail detail, Ground ground, float footprintM) {
   mat2 axes = mat2(1.0);
   float sizeM = 420.0;
   float levelM = ground.heightM + dot(ground.position, vec2(0.11, -0.07));
-  for (int octave = 0; octave < 10; octave++) {
+  for (int octave = 0; octave < 11; octave++) {
     float weight = resolved(sizeM, footprintM);
     if (weight <= 0.0) {
       break;
@@ -60,13 +60,13 @@ void addOctaves(inout Detail detail, Ground ground, float footprintM) {
     float squash = octave > 3 ? 1.1 : 0.6;
     vec4 noise = solidNoise(axes * ground.position / sizeM + order * 5.3, squash * levelM / sizeM);
     float value = weight * noise.x;
-    vec2 slope = weight * (noise.yz * axes + squash * noise.w * ground.rise);
+    vec3 slope = weight * vec3(noise.yz * axes, squash * noise.w);
     detail.broad += value * exp2(-0.75 * order);
     detail.medium += value * (octave > 1 ? exp2(-0.4 * (order - 2.0)) : 0.0);
     detail.fine += value * (octave > 3 ? exp2(-0.2 * (order - 4.0)) : 0.0);
     detail.grain += octave > 5 ? value : 0.0;
     detail.rolling += slope * (octave == 0 ? 0.5 : 0.85);
-    detail.broken -= octave > 0 ? slope * clamp(noise.x * 12.0, -1.0, 1.0) : vec2(0.0);
+    detail.broken -= octave > 0 ? slope * clamp(noise.x * 12.0, -1.0, 1.0) : vec3(0.0);
     sizeM *= 0.45;
     axes = TURN * axes;
   }
@@ -122,10 +122,10 @@ void addRibs(inout Detail detail, Ground ground) {
   float steepness = length(ground.rise);
   float strength = ramp(0.15, 0.8, steepness) * (1.0 - 0.7 * ground.ice);
   vec2 position = ground.position + vec2(detail.broad, 0.6 * detail.medium) * 20.0;
-  float sizeM = 330.0;
+  float sizeM = 400.0;
   float share = 1.0;
   for (int octave = 0; octave < 5; octave++) {
-    float weight = strength * resolved(0.6 * sizeM, ground.pixelM) * ramp(2.5, 8.0, ground.rangeM / sizeM);
+    float weight = strength * resolved(0.6 * sizeM, ground.pixelM) * ramp(2.0, 6.0, ground.rangeM / sizeM);
     // Small gullies run down the flanks of the larger ones, so they branch.
     vec2 fallLine = ground.rise + 0.45 * detail.ribRise + 1e-4;
     float direction = atan(fallLine.y, fallLine.x) * (10.0 / 3.14159265) + 10.0;
@@ -134,7 +134,7 @@ void addRibs(inout Detail detail, Ground ground) {
       float blend = ramp(0.15, 0.85, direction - lower);
       vec3 rib = mix(streaks(position / sizeM, mod(lower, 10.0)), streaks(position / sizeM, mod(lower + 1.0, 10.0)), blend);
       detail.ribs += rib.x * weight * share;
-      detail.ribRise += rib.yz * weight * (0.12 + 0.14 * min(steepness, 1.3)) * (0.5 + 0.5 * share);
+      detail.ribRise += rib.yz * weight * (0.15 + 0.22 * min(steepness, 1.6)) * (0.3 + 0.7 * share);
     }
     sizeM *= 0.45;
     share *= 0.72;
@@ -150,7 +150,7 @@ void addBeds(inout Detail detail, Ground ground) {
 #endif
 
 Detail detailOn(Ground ground) {
-  Detail detail = Detail(0.0, 0.0, 0.0, 0.0, vec2(0.0), vec2(0.0), 0.0, vec2(0.0), 0.0, 0.0, vec2(0.0), 0.0);
+  Detail detail = Detail(0.0, 0.0, 0.0, 0.0, vec3(0.0), vec3(0.0), 0.0, vec2(0.0), 0.0, 0.0, vec2(0.0), 0.0);
 #ifndef DRAFT
   float facing = abs(dot(normalize(vec3(-ground.rise, 1.0)), ground.view));
   addOctaves(detail, ground, ground.pixelM * pow(max(facing, 0.03), -0.33));

@@ -4,7 +4,6 @@ uniform vec3 sunLight;
 uniform vec3 skyLight;
 uniform float dusk;
 uniform float night;
-uniform float eyeM;
 uniform vec3 nearHaze;
 // The sky at the horizon, from the sun's bearing round to the opposite one.
 uniform vec3 horizonColours[HORIZON_STOPS];
@@ -26,23 +25,24 @@ vec3 shadingSun(vec3 view, out float behind) {
 }
 
 vec3 litLand(Ground ground, Detail detail, Surroundings around, Cover cover, float sunny) {
-  vec3 normal = normalize(vec3(-ground.rise - detail.hummockRise - detail.ribRise - cover.roughness * (1.0 + 0.5 * length(ground.rise)), 1.0));
+  vec3 normal = normalize(vec3(-ground.rise - detail.hummockRise - detail.ribRise, 1.0));
+  normal = normalize(normal * (1.0 + dot(cover.roughness, normal)) - cover.roughness);
   float behind;
   vec3 sun = shadingSun(ground.view, behind);
   float facing = dot(normal, sun);
   float direct = sunny * ramp(-0.04, 0.12, facing) * (0.08 + 1.05 * pow(max(facing, 0.0), 1.25));
   // The last light reddens on its way down the mountain.
-  vec3 tint = mix(vec3(1.0), mix(vec3(1.0, 0.72, 1.0), vec3(1.0, 1.25, 1.0), ramp(0.0, 1300.0, ground.heightM - snowLineM)), dusk);
+  vec3 tint = mix(vec3(1.0), mix(vec3(0.7, 0.55, 0.7), vec3(1.05, 1.35, 1.0), ramp(-100.0, 1200.0, ground.heightM - snowLineM)), dusk);
 
   float open = 0.92 + 0.2 * around.relief + 0.13 * clamp(ground.convexity, -1.0, 1.0) * (1.0 - 0.6 * cover.white) + 0.13 * detail.ribs - 0.25 * detail.hollow;
   vec2 bearing = normalize(sun.xy);
   // The sky is brighter on the sun's side, which models the land in shadow too.
   float sideways = dot(normal.xy, vec2(-bearing.y, bearing.x)) * (0.2 * (1.0 - behind) - 0.55 * dusk * behind);
   float skyFacing = max(0.3, 0.55 - 0.1 * dusk + 0.5 * normal.z + (0.34 + 0.3 * dusk) * dot(normal.xy, bearing) + sideways);
-  float sky = open * skyFacing * (1.0 - 0.3 * dusk * min(1.0, 3.0 * direct));
+  float sky = open * skyFacing * (1.0 - 0.4 * dusk * min(1.0, 3.0 * direct));
   vec3 bounced = mix(vec3(0.08, 0.075, 0.07), vec3(0.04, 0.03, 0.04), dusk) * (1.0 - normal.z) * (1.0 - 0.9 * night);
 
-  float albedoGain = mix(1.12 - 0.15 * dusk + 0.5 * night, 1.02 + 0.1 * dusk, cover.white);
+  float albedoGain = mix(1.12 - 0.15 * dusk + 0.35 * night, 1.02 + 0.1 * dusk, cover.white);
   // A darker foreground leads the eye to the mountains.
   float framing = mix(1.0, 0.76, ramp(1800.0, 150.0, ground.rangeM) * (1.0 - cover.white));
   return framing * cover.colour * (albedoGain * (sunLight * tint * direct + skyLight * sky) + bounced);
