@@ -7,11 +7,6 @@ import { isOnline, onConnectionChange } from '../../src/device/network';
 import { sqliteRepository } from '../../src/offline/sqlite';
 import { disk } from './standIns/reactNativeFs';
 
-jest.mock('@dr.pogodin/react-native-fs', () =>
-  require('./standIns/reactNativeFs'),
-);
-jest.mock('@op-engineering/op-sqlite', () => require('./standIns/opSqlite'));
-
 /** Answers as React Native's does for a slice, which has no type. */
 globalThis.FileReader = class {
   async readAsDataURL(blob) {

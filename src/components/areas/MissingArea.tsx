@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDownloads } from '../../context/AreasContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useOnline } from '../../hooks/useOnline';
 import { formatBytes } from '../../lib/format';
 import type { LatLon } from '../../lib/geodesy/earth';
 import { areaIdAt } from '../../lib/pack/area';
+import { space } from '../../styles/tokens';
 import { PillButton } from '../common/PillButton';
 import { BannerCard } from './BannerCard';
 import { failureText } from './failureText';
@@ -44,6 +46,7 @@ export function MissingArea({ viewer }: MissingAreaProps): ReactElement {
     <BannerCard title={t('missing.title')} detail={t('missing.online')}>
       <PillButton
         testID="download-area"
+        style={styles.download}
         label={
           offer.kind === 'available'
             ? t('downloadSized', { size: formatBytes(offer.bytes, language) })
@@ -54,3 +57,8 @@ export function MissingArea({ viewer }: MissingAreaProps): ReactElement {
     </BannerCard>
   );
 }
+
+const styles = StyleSheet.create({
+  // Lets the label and the size share a line on a small phone.
+  download: { paddingHorizontal: space.s },
+});
