@@ -61,6 +61,14 @@ describe('displayName', () => {
       'en',
       'Lyskamm West',
     ],
+    [
+      placeNamed('Lytham St Annes', {
+        kind: 'town',
+        altNames: ['Lytham', 'St Annes'],
+      }),
+      'en',
+      'Lytham St Annes',
+    ],
     [placeNamed('富士山'), 'en', '富士山'],
     [placeNamed('Chamonix-Mont-Blanc'), 'en', 'Chamonix-Mont-Blanc'],
     [

@@ -1,6 +1,7 @@
 import type { Place } from '../place';
 import { nameParts } from './compoundName';
 import { foldName } from './foldName';
+import type { Named } from './nameKeys';
 
 const SCRIPTS = {
   latin: /[a-z\u00c0-\u024f\u1e00-\u1eff]/i,
@@ -57,10 +58,8 @@ function translation(
     : (names[subtags.join('-')] ?? translation(names, subtags.slice(0, -1)));
 }
 
-type Names = Pick<Place, 'name' | 'names' | 'altNames'>;
-
 function nameForReader(
-  { name, names, altNames }: Names,
+  { name, names, altNames }: Named,
   language: string,
 ): string {
   const subtags = language.split('-');
@@ -87,9 +86,12 @@ function nameForReader(
  * The one name to show a reader: their language's, else the local name in their
  * script, else one in Latin letters, else the local name as it is.
  */
-export function displayName(place: Names, language: string): string {
+export function displayName(place: Named, language: string): string {
   const name = nameForReader(place, language);
-  // Two names may be joined by a mere space: "Dufourspitze Monte Rosa".
+  if (place.kind !== 'peak') {
+    return name;
+  }
+  // A top and its massif may be joined by a mere space: "Dufourspitze Monte Rosa".
   const first = place.altNames.find(
     alt =>
       name.startsWith(`${alt} `) &&
