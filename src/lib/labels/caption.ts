@@ -27,10 +27,13 @@ export interface TextLine {
   heightPt: number;
 }
 
-export interface Caption {
+export interface Lines {
   name: TextLine;
   /** Only summits show their height. */
   height: TextLine | null;
+}
+
+export interface Caption extends Lines {
   /** In full, even where the name is shortened. */
   spoken: string;
 }
@@ -43,10 +46,13 @@ const NAME_FONTS: Record<Role, Font> = {
   compass: { face: 'body', style: 'normal', weight: 600, sizePt: 11 },
   user: { face: 'heading', style: 'normal', weight: 700, sizePt: 12 },
 };
-const LINE_SPACING = 1.16;
+const LINE_SPACING = 1.06;
 const MAX_TEXT_SCALE = 1.5;
-/** Fits beside a leader in the middle of a small phone, or on a plate at the largest text. */
-const MAX_NAME_EMS = 15;
+/** A longer name is shortened; the cap in points fits it on a small phone at any text size. */
+const MAX_NAME_EMS = 19;
+const MAX_NAME_PT = 280;
+/** A plate stands out by itself, so a summit's text on it is smaller. */
+const PLATE_TEXT_SHARE = 0.9;
 /** Captions kept; a long flight passes any number of places. */
 const MAX_KEPT = 8_000;
 
@@ -102,7 +108,7 @@ export class Captions {
   }
 
   private nameLine(name: string, font: Font): TextLine {
-    const maxPt = MAX_NAME_EMS * font.sizePt;
+    const maxPt = Math.min(MAX_NAME_PT, MAX_NAME_EMS * font.sizePt);
     let text = name;
     let widthPt = this.measure(text, font);
     while (widthPt > maxPt) {
@@ -126,11 +132,23 @@ export class Captions {
   }
 }
 
+export function linesOnPlate({ name, height }: Lines): Lines {
+  const shrunk = ({ text, font, widthPt }: TextLine): TextLine =>
+    line(
+      text,
+      { ...font, sizePt: font.sizePt * PLATE_TEXT_SHARE },
+      widthPt * PLATE_TEXT_SHARE,
+    );
+  return height
+    ? { name: shrunk(name), height: shrunk(height) }
+    : { name, height };
+}
+
 function line(text: string, font: Font, widthPt: number): TextLine {
   return {
     text,
     font,
     widthPt,
-    heightPt: Math.round(font.sizePt * LINE_SPACING),
+    heightPt: font.sizePt * LINE_SPACING,
   };
 }

@@ -20,7 +20,7 @@ export interface Chart {
   telescope: boolean;
 }
 
-const ROW_PT = 33;
+const ROW_PT = 30;
 const ZOOM_IN_STEP = 1.15;
 const ZOOM_OUT_STEP = 1.06;
 const TELESCOPE_FOV_DEG = 5;
@@ -53,13 +53,10 @@ export function chartFor(
   textScale: number,
   earlier: Chart | null,
 ): Chart {
-  const focalPt = focalLengthPt(camera);
-  const ptPerDeg = steppedScale(focalPt * RAD_PER_DEG, earlier);
+  const ptPerDeg = steppedScale(focalLengthPt(camera) * RAD_PER_DEG, earlier);
   const rowPt = ROW_PT * textScale;
   const headroomPt = camera.heightPt / 2 - roofPt(camera, keepClear) - rowPt;
-  const topDeg =
-    camera.pitchDeg + Math.atan(headroomPt / focalPt) / RAD_PER_DEG;
-  const rows = (topDeg * ptPerDeg) / rowPt;
+  const rows = (camera.pitchDeg * ptPerDeg + headroomPt) / rowPt;
   const telescope = camera.fovDeg <= TELESCOPE_FOV_DEG;
   if (
     earlier?.ptPerDeg === ptPerDeg &&

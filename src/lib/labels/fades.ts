@@ -1,6 +1,7 @@
 import type { ScreenPoint } from '../camera/look';
 import { clamp } from '../maths';
-import { isSamePose, type ShownLabel } from './arrange';
+import type { ShownLabel } from './arrange';
+import { isSamePose } from './pose';
 import type { Subject } from './subject';
 
 export interface FadingLabel {
@@ -48,7 +49,7 @@ export class Fades {
       const key = keyOf(label);
       const before = this.states.get(key);
       let slidePt = before?.slidePt ?? 0;
-      if (before && !isSamePose(before.label, label)) {
+      if (before && !isSamePose(before.label.pose, label.pose)) {
         slidePt += before.label.box.y - label.box.y;
       }
       const stridePt = step * SLIDE_PT_PER_MS;

@@ -1,34 +1,70 @@
-import { smoothstep } from '../maths';
+import type { Direction } from '../geodesy/earth';
 
-export interface Ink {
-  dark: boolean;
-  /** The opacity of a rim in the opposite tone, where the sky alone gives under 4.5:1. */
-  halo: number;
+/** Relative luminance, from 0 to 1. */
+export type SkyLuminance = (direction: Direction) => number;
+
+export type Ink = 'dark' | 'white';
+
+/** The range of luminance behind one label. */
+export interface Backdrop {
+  dimmest: number;
+  brightest: number;
 }
 
-/** Dark ink has 4.5:1 on skies brighter than this; white has it on skies darker than the next. */
-const DARK_INK_FROM = 0.217;
-const WHITE_INK_UP_TO = 0.183;
-/** The halo lets an ink last this far beyond its limit, so that a label keeps it while turning. */
-const HYSTERESIS = 0.05;
-const HALO_RAMP = 0.015;
-const FULL_HALO = 0.55;
+/** The sky on which each ink has 4.5:1, with a little to spare for its hue. */
+const DARK_INK_FROM = 0.225;
+const WHITE_INK_UP_TO = 0.175;
+const INK_HYSTERESIS = 0.04;
+/** The veil behind each ink is the other ink, here as an sRGB grey. */
+const VEIL_GREY: Record<Ink, number> = { dark: 1, white: 0.1 };
+/** Below this elevation the day sky is everywhere too bright for white ink. */
+const TWILIGHT_UP_TO_DEG = 20;
 
-/** The ink for text on a sky whose relative luminance runs from `dimmest` to `brightest`. */
-export function inkFor(
-  dimmest: number,
-  brightest: number,
-  earlier: Ink | undefined,
-): Ink {
-  const darkShortfall = DARK_INK_FROM - dimmest;
-  const whiteShortfall = brightest - WHITE_INK_UP_TO;
-  const keeps =
-    earlier && (earlier.dark ? darkShortfall : whiteShortfall) < HYSTERESIS;
-  const dark = keeps ? earlier.dark : darkShortfall <= whiteShortfall;
-  const shortfall = dark ? darkShortfall : whiteShortfall;
-  const strength = Math.min(0.9, FULL_HALO + Math.max(0, shortfall));
-  return {
-    dark,
-    halo: strength * smoothstep(-HALO_RAMP, HALO_RAMP, shortfall),
-  };
+/** One ink for all labels of a view, kept while the sky is near the turning point. */
+export function inkFor(backdrops: Backdrop[], earlier: Ink): Ink {
+  if (backdrops.length === 0) {
+    return earlier;
+  }
+  const mean =
+    backdrops.reduce((sum, each) => sum + each.dimmest + each.brightest, 0) /
+    (2 * backdrops.length);
+  const turningPoint = (DARK_INK_FROM + WHITE_INK_UP_TO) / 2;
+  const bias = earlier === 'dark' ? -INK_HYSTERESIS : INK_HYSTERESIS;
+  return mean > turningPoint + bias ? 'dark' : 'white';
+}
+
+function greyOf(luminance: number): number {
+  return 1.055 * luminance ** (1 / 2.4) - 0.055;
+}
+
+/** The opacity of the faintest veil that gives the ink 4.5:1; mostly zero. */
+export function veilFor(ink: Ink, { dimmest, brightest }: Backdrop): number {
+  const [worst, limit] =
+    ink === 'dark'
+      ? [Math.min(dimmest, DARK_INK_FROM), DARK_INK_FROM]
+      : [Math.max(brightest, WHITE_INK_UP_TO), WHITE_INK_UP_TO];
+  return (
+    Math.abs(greyOf(limit) - greyOf(worst)) /
+    Math.abs(VEIL_GREY[ink] - greyOf(worst))
+  );
+}
+
+/**
+ * From dusk to dawn, the elevation above which the darker half of the sky takes
+ * white ink: -90 once it all does. Null by day.
+ */
+export function glowTopDeg(skyLuminance: SkyLuminance): number | null {
+  const isDark = (elevationDeg: number): boolean =>
+    [0, 90, 180, 270].filter(
+      bearingDeg =>
+        skyLuminance({ bearingDeg, elevationDeg }) <= WHITE_INK_UP_TO,
+    ).length >= 2;
+  if (!isDark(TWILIGHT_UP_TO_DEG)) {
+    return null;
+  }
+  let topDeg = TWILIGHT_UP_TO_DEG;
+  while (topDeg > 0 && isDark(topDeg - 2)) {
+    topDeg -= 2;
+  }
+  return topDeg > 0 ? topDeg : -90;
 }

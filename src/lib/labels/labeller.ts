@@ -3,10 +3,18 @@ import { distanceM, type GeoPoint } from '../geodesy/earth';
 import type { Outlook } from '../sightlines/sight';
 import { arrange, type ShownLabel } from './arrange';
 import { Captions, type MeasureText, type Wording } from './caption';
-import { bearingsInViewDeg, chartFor, type Chart } from './chart';
+import { chartFor, type Chart } from './chart';
 import { Plan } from './plan';
+import { Poser } from './pose';
+import { Stage } from './stage';
 import type { Subject } from './subject';
-import { compassPoints, placesIn, userAt, worthNaming } from './subjects';
+import {
+  compassPoints,
+  leastPlateRank,
+  placesIn,
+  userAt,
+  worthNaming,
+} from './subjects';
 
 export interface LabelSettings extends Wording {
   compassPoints: string[];
@@ -44,6 +52,7 @@ export class Labeller {
   private outlook: Outlook | null = null;
   private places: Subject[] = [];
   private user: GeoPoint | null = null;
+  private glowTopDeg = -90;
   private chart: Chart | null = null;
   private screenSize = '';
   private plan: Plan | null = null;
@@ -88,14 +97,27 @@ export class Labeller {
     this.user = user;
   }
 
+  /** Labels keep above a twilight glow that reaches this elevation; -90 for none. */
+  setGlow(topDeg: number): void {
+    if (topDeg !== this.glowTopDeg) {
+      this.glowTopDeg = topDeg;
+      this.replan = 'afresh';
+    }
+  }
+
   /** The labels to show from this camera and eye, best first. */
   labelsFor(camera: Camera, eye: GeoPoint): ShownLabel[] {
-    const { keepClear } = this.settings;
+    const stage = new Stage(camera, eye, this.settings.keepClear);
     const chart = this.chartFor(camera);
     if (this.outlook && this.replan !== 'no') {
       this.plan = new Plan({
         subjects: this.subjects(this.outlook, chart),
-        skylineDeg: this.outlook.skylineDeg,
+        poser: new Poser(
+          chart,
+          this.outlook.skylineDeg,
+          this.glowTopDeg,
+          leastPlateRank(this.places, chart),
+        ),
         chart,
         captions: this.captions,
         earlier: this.plan?.labels ?? [],
@@ -104,12 +126,8 @@ export class Labeller {
       this.shown = this.replan === 'calmly' ? this.shown : null;
       this.replan = 'no';
     }
-    this.plan?.cover(camera.headingDeg, bearingsInViewDeg(camera));
-    this.shown = arrange(
-      this.plan?.labels ?? [],
-      { camera, eye, keepClear },
-      this.shown,
-    );
+    this.plan?.cover(stage);
+    this.shown = arrange(this.plan?.labels ?? [], stage, this.shown);
     return this.shown;
   }
 

@@ -1,15 +1,18 @@
 import { wrap180, wrap360 } from '../geodesy/earth';
 import type { Caption, Captions } from './caption';
-import type { Chart } from './chart';
-import { Poser, type Pose } from './pose';
+import { bearingsInViewDeg, type Chart } from './chart';
+import type { Pose, Poser } from './pose';
 import { takeSeat, type Seat } from './seating';
 import {
   acrossPt,
+  dotsApartPt,
+  MAX_DOTS_APART_PT,
   leadersApartPt,
   spacingOf,
   spotOf,
   type Spot,
 } from './spacing';
+import type { Stage } from './stage';
 import { isSummit, type Subject } from './subject';
 import { byRank } from './subjects';
 
@@ -23,7 +26,7 @@ export interface PlannedLabel {
 
 export interface PlanRequest {
   subjects: Subject[];
-  skylineDeg: Float32Array;
+  poser: Poser;
   chart: Chart;
   captions: Captions;
   earlier: PlannedLabel[];
@@ -52,22 +55,32 @@ interface Sector {
 /** What having had a label adds to the rank in a calm plan. */
 const INCUMBENT_BONUS = 2;
 const MAJOR_BONUS = 2.5;
+/** A major summit's label stays near it: it rises no more than this for others. */
+const MAJOR_RISE_PT = 65;
 const SECTOR_PT = 96;
 /** Settled beyond what is asked for, so that a turn plans in few, small batches. */
 const AHEAD_PT = SECTOR_PT;
 /** Planned on trial beyond that, so that the best summits there still find room later. */
 const TRIAL_PT = 1.5 * SECTOR_PT;
-const DOTS_APART_PT = 12;
 const WIDEST_GAP_PT = 40;
 /** How many labels may be asked to move for a newcomer; it falls as a sector fills up. */
-const FULL_EFFORT = 24;
+const FULL_EFFORT = 16;
 const CALM_EFFORT = 3;
 /** After this many refusals a sector's sky, or its ground, counts as full. */
-const MAX_REFUSALS = 8;
+const MAX_REFUSALS = 5;
 
 /** Those in the sky if `like` is, else those on plates. */
 function posesLike(poses: Pose[], like: Pose): Pose[] {
   return poses.filter(pose => !pose.sky === !like.sky);
+}
+
+/** Where a label may be pushed: never from the sky onto a plate, nor off the screen. */
+function movesOf({ subject, pose, poses }: Entry, suitable: Pose[]): Pose[] {
+  const moves = posesLike(suitable.includes(pose) ? suitable : poses, pose);
+  const highestPt = Math.min(pose.box.y, moves[0].box.y - MAJOR_RISE_PT);
+  return subject.role === 'major'
+    ? moves.filter(({ box }) => box.y >= highestPt)
+    : moves;
 }
 
 /** The poses, those nearest to the earlier one first. */
@@ -75,6 +88,20 @@ function nearestFirst(poses: Pose[], earlier: Pose): Pose[] {
   const movePt = ({ box }: Pose): number =>
     Math.abs(box.x - earlier.box.x) + Math.abs(box.y - earlier.box.y);
   return [...poses].sort((a, b) => movePt(a) - movePt(b));
+}
+
+/** Badges go first: summits can push them down, but a plate must find another place. */
+function byTurn(a: Subject, b: Subject): number {
+  return (
+    Number(b.role === 'compass') - Number(a.role === 'compass') || byRank(a, b)
+  );
+}
+
+/** Lets labels that were pushed about come back as far as there is room, the lowest first. */
+function tidy(entries: Entry[]): void {
+  for (const entry of entries.sort((a, b) => b.pose.box.y - a.pose.box.y)) {
+    takeSeat(entry, entry.moves, 0);
+  }
 }
 
 /** Takes back a trial. */
@@ -95,13 +122,11 @@ export class Plan {
   /** Best first. */
   private entries: Entry[] = [];
   private readonly sectors: Sector[];
-  private readonly poser: Poser;
   private readonly earlier: Map<string, PlannedLabel>;
   private widestPt = 0;
 
   constructor(private readonly request: PlanRequest) {
-    const { chart, skylineDeg, earlier, subjects } = request;
-    this.poser = new Poser(chart, skylineDeg);
+    const { chart, earlier, subjects } = request;
     this.earlier = new Map(earlier.map(label => [label.subject.id, label]));
     this.sectors = Array.from(
       { length: Math.ceil((360 * chart.ptPerDeg) / SECTOR_PT) },
@@ -123,8 +148,10 @@ export class Plan {
     return this.entries;
   }
 
-  /** Makes sure of the labels within `reachDeg` of a bearing, leaving those already there alone. */
-  cover(bearingDeg: number, reachDeg: number): void {
+  /** Makes sure of the labels for all bearings on screen, leaving those already there alone. */
+  cover(stage: Stage): void {
+    const bearingDeg = stage.camera.headingDeg;
+    const reachDeg = bearingsInViewDeg(stage.camera);
     const within = (marginPt: number): Sector[] =>
       this.sectorsAround(
         bearingDeg,
@@ -138,11 +165,12 @@ export class Plan {
     const fixed = inView.flatMap(({ entries }) => entries);
     fixed.forEach(entry => (entry.pinned = true));
     for (const subject of open
-      .flatMap(sector => sector.subjects)
-      .sort(byRank)) {
-      this.offer(
-        this.isMajor(subject) ? { ...subject, role: 'major' } : subject,
-      );
+      .flatMap(({ subjects }) => subjects)
+      .sort(byTurn)) {
+      this.offer(subject, stage);
+    }
+    if (!this.request.calm) {
+      tidy(open.flatMap(({ entries }) => entries));
     }
     fixed.forEach(entry => (entry.pinned = false));
     within(AHEAD_PT).forEach(sector => (sector.settled = true));
@@ -177,27 +205,41 @@ export class Plan {
     );
   }
 
-  private offer(subject: Subject): void {
+  private offer(offered: Subject, stage: Stage): void {
     const { chart, calm } = this.request;
+    const subject: Subject = this.isMajor(offered)
+      ? { ...offered, role: 'major' }
+      : offered;
     const earlier = this.earlier.get(subject.id)?.pose;
     const spot = spotOf(subject, chart, calm && earlier !== undefined);
     const home = this.sectorOf(subject);
-    const needsSky = this.poser.needsSky(subject);
+    const where = this.request.poser.homeOf(subject);
+    const needsSky = where === 'sky';
     const refusals = needsSky
       ? home.skyRefusals
       : home.refused.length - home.skyRefusals;
     if (
       subject.role === 'summit' &&
       !chart.telescope &&
-      ((refusals >= MAX_REFUSALS && !spot.incumbent) ||
+      (where === 'nowhere' ||
+        (refusals >= MAX_REFUSALS && !spot.incumbent) ||
         this.isCrowdedOut(spot, needsSky))
     ) {
       return;
     }
     const entry = this.entryAt(spot);
-    if (this.seat(entry, earlier, refusals)) {
-      // A label in the sky is never pushed onto a plate for a lesser one's sake.
-      entry.moves = posesLike(entry.poses, entry.pose);
+    if (!entry) {
+      return;
+    }
+    const poses = stage.suitablePoses(subject, entry.poses);
+    const seated =
+      calm && earlier
+        ? takeSeat(entry, nearestFirst(entry.poses, earlier), FULL_EFFORT)
+        : this.seat(entry, poses, earlier, refusals) ||
+          (poses.length < entry.poses.length &&
+            takeSeat(entry, entry.poses, 0));
+    if (seated) {
+      entry.moves = movesOf(entry, poses);
       home.entries.push(entry);
       this.widestPt = Math.max(this.widestPt, entry.widthPt);
     } else {
@@ -209,10 +251,13 @@ export class Plan {
     }
   }
 
-  private entryAt(spot: Spot): Entry {
+  private entryAt(spot: Spot): Entry | null {
     const { subject } = spot;
     const caption = this.request.captions.of(subject);
-    const poses = this.poser.posesOf(subject, caption);
+    const poses = this.request.poser.posesOf(subject, caption);
+    if (poses.length === 0) {
+      return null;
+    }
     const entry: Entry = {
       subject,
       caption,
@@ -230,29 +275,26 @@ export class Plan {
 
   private seat(
     entry: Entry,
+    poses: Pose[],
     earlier: Pose | undefined,
     refusals: number,
   ): boolean {
     const { calm, chart } = this.request;
-    const { poses, subject } = entry;
-    if (calm && earlier) {
-      return takeSeat(entry, nearestFirst(poses, earlier), FULL_EFFORT);
-    }
     const preferred = posesLike(poses, poses[0]);
-    let effort = 0;
-    if (chart.telescope || (isSummit(subject) && poses[0].sky)) {
-      effort = calm ? CALM_EFFORT : FULL_EFFORT / (1 + refusals);
-    }
+    const sameSide = preferred.filter(({ form }) => form === earlier?.form);
+    const insistent =
+      chart.telescope ||
+      entry.subject.role === 'major' ||
+      entry.subject.role === 'user';
+    const effort = calm ? CALM_EFFORT : FULL_EFFORT / (1 + refusals);
     return (
-      (earlier !== undefined &&
-        takeSeat(
-          entry,
-          preferred.filter(({ form }) => form === earlier.form),
-          0,
-        )) ||
-      takeSeat(entry, preferred, effort) ||
-      (preferred.length < poses.length &&
-        takeSeat(entry, poses, chart.telescope ? effort : 0))
+      takeSeat(entry, sameSide, 0) ||
+      takeSeat(entry, preferred, insistent || poses[0].sky ? effort : 0) ||
+      takeSeat(
+        entry,
+        poses.filter(pose => !preferred.includes(pose)),
+        insistent ? effort : 0,
+      )
     );
   }
 
@@ -263,8 +305,8 @@ export class Plan {
   private isCrowdedOut(spot: Spot, needsSky: boolean): boolean {
     const touches = (other: Spot): boolean =>
       Math.hypot(acrossPt(spot, other), other.yPt - spot.yPt) <
-      (spot.incumbent ? DOTS_APART_PT / 2 : DOTS_APART_PT);
-    return this.sectorsNear(spot, DOTS_APART_PT).some(
+      dotsApartPt(other, spot);
+    return this.sectorsNear(spot, MAX_DOTS_APART_PT).some(
       ({ entries, refused }) =>
         refused.some(touches) ||
         entries.some(

@@ -1,6 +1,6 @@
 import type { ScreenRect } from '../camera/look';
 import type { Direction } from '../geodesy/earth';
-import type { Caption } from './caption';
+import { linesOnPlate, type Caption, type Lines } from './caption';
 import type { Chart } from './chart';
 import { isSummit, type Subject } from './subject';
 
@@ -13,8 +13,8 @@ export interface Figure {
 
 /** One way to hang a label on its dot. */
 export interface Pose extends Figure {
-  /** Bare text in the sky, to one side of the leader; or text on a plate. */
-  form: 'left' | 'right' | 'plate';
+  /** Bare text in the sky, beside the leader or on top of it; or text on a plate. */
+  form: 'left' | 'right' | 'centre' | 'plate';
   /** For text in the sky: its row, and the highest terrain beneath it. */
   sky: { rowDeg: number; crest: Direction } | null;
 }
@@ -24,17 +24,26 @@ export const PLATE_WORD_GAP_PT = 5;
 /** Text in the sky stays this far above its dot and the skyline. */
 export const SKY_GAP_PT = 7;
 
-const MAX_LEADER_PT = 175;
+const MAX_LEADER_PT = 185;
 const MAX_TELESCOPE_LEADER_PT = 320;
 /** A summit this far below the skyline is named where it stands. */
 const FOREGROUND_PT = 64;
-/** Nearer the skyline than this, a plate would hide the range behind it. */
-const PLATE_ROOM_PT = 34;
+/** Nearer the skyline than this, a plate would hide the range that is being named. */
+const PLATE_DEPTH_PT = 22;
 /** Leaders of plates, best first; a negative one hangs its plate below the dot. */
 const PLATE_LEADERS_PT = [9, -9];
 const MORE_PLATE_LEADERS_PT = [9, -9, -38, 38, -67, -96];
 const BADGE_STEP_PT = 8;
 const BADGE_STEPS = 24;
+
+/** Poses of different plans are the same if they hang the label the same way. */
+export function isSamePose(a: Pose, b: Pose): boolean {
+  return (
+    a.form === b.form &&
+    a.box.x === b.box.x &&
+    (a.sky ? a.sky.rowDeg === b.sky?.rowDeg : a.box.y === b.box.y)
+  );
+}
 
 /** The highest point of the skyline from one bearing clockwise to another. */
 function crestBetween(
@@ -62,36 +71,43 @@ export class Poser {
   constructor(
     private readonly chart: Chart,
     private readonly skylineDeg: Float32Array,
+    /** White text keeps above this elevation where it can. */
+    private readonly glowTopDeg: number,
+    /** A lesser summit is not worth the terrain that a plate hides. */
+    private readonly leastPlateRank: number,
   ) {}
 
-  /** Whether a plate is out of the question, because there is sky just above. */
-  needsSky(subject: Subject): boolean {
+  /** Where a subject's label may go, as far as that is known without measuring it. */
+  homeOf(subject: Subject): 'sky' | 'plate' | 'either' | 'nowhere' {
     const { ptPerDeg, rowPt, topRow, telescope } = this.chart;
+    if (!isSummit(subject)) {
+      return 'plate';
+    }
+    if (telescope || subject.role === 'major') {
+      return 'either';
+    }
     const depthPt = this.depthPt(subject);
     const skylinePt = subject.direction.elevationDeg * ptPerDeg + depthPt;
-    return (
-      subject.role === 'summit' &&
-      !telescope &&
-      depthPt < PLATE_ROOM_PT &&
-      skylinePt + SKY_GAP_PT <= (topRow - 1) * rowPt
-    );
+    const worthPlate = subject.rank >= this.leastPlateRank;
+    if (depthPt > FOREGROUND_PT || skylinePt + SKY_GAP_PT > topRow * rowPt) {
+      return worthPlate ? 'plate' : 'nowhere';
+    }
+    const skyIsScant = skylinePt + SKY_GAP_PT > (topRow - 1) * rowPt;
+    return worthPlate && (depthPt >= PLATE_DEPTH_PT || skyIsScant)
+      ? 'either'
+      : 'sky';
   }
 
-  /** Best first. */
+  /** Best first; there may be none. */
   posesOf(subject: Subject, caption: Caption): Pose[] {
     if (subject.role === 'compass') {
       return badgePoses(caption);
     }
-    if (!isSummit(subject)) {
-      return this.platePoses(subject, caption);
-    }
-    const inSky = this.skyPoses(subject, caption);
-    if (this.needsSky(subject) && inSky.length > 0) {
-      return inSky;
-    }
-    const plates = this.platePoses(subject, caption);
+    const home = this.homeOf(subject);
+    const inSky = home === 'plate' ? [] : this.skyPoses(subject, caption);
+    const plates = home === 'sky' ? [] : this.platePoses(subject, caption);
     return this.depthPt(subject) > FOREGROUND_PT && subject.role !== 'major'
-      ? plates.concat(this.chart.telescope ? inSky : [])
+      ? plates.concat(inSky)
       : inSky.concat(plates);
   }
 
@@ -112,43 +128,59 @@ export class Poser {
     const dotPt = elevationDeg * ptPerDeg;
     const reachPt = telescope ? MAX_TELESCOPE_LEADER_PT : MAX_LEADER_PT;
     const lastRow = Math.min(topRow, (dotPt + reachPt - height) / rowPt);
+    const glowRow = Math.round((this.glowTopDeg * ptPerDeg) / rowPt);
+    // Where the glow fills the screen, labels stay low and the ink turns dark instead.
+    const darkRow =
+      glowRow > lastRow
+        ? -Infinity
+        : Math.min(glowRow, Math.floor(lastRow) - 2);
     const poses: Pose[] = [];
-    for (const form of ['right', 'left'] as const) {
-      const x = form === 'right' ? 0 : -width;
+    for (const form of ['right', 'left', 'centre'] as const) {
+      const x = { right: 0, left: -width, centre: -width / 2 }[form];
       const crest = crestBetween(
         this.skylineDeg,
         bearingDeg + x / ptPerDeg,
         bearingDeg + (x + width) / ptPerDeg,
       );
       const floorPt = Math.max(crest.elevationDeg * ptPerDeg, dotPt);
-      const firstRow = Math.ceil((floorPt + SKY_GAP_PT) / rowPt);
+      const firstRow = Math.max(
+        darkRow,
+        Math.ceil((floorPt + SKY_GAP_PT) / rowPt),
+      );
       for (let row = firstRow; row <= lastRow; row++) {
         const y = dotPt - row * rowPt - height;
         poses.push({
           box: { x, y, width, height },
-          leaderTopPt: y,
+          leaderTopPt: form === 'centre' ? y + height : y,
           leaderBottomPt: 0,
           form,
           sky: { rowDeg: (row * rowPt) / ptPerDeg, crest },
         });
       }
     }
-    return poses.sort((a, b) => b.box.y - a.box.y);
+    // Text on top of its leader is the least tidy, so it comes last.
+    return poses.sort(
+      (a, b) =>
+        Number(a.form === 'centre') - Number(b.form === 'centre') ||
+        b.box.y - a.box.y,
+    );
   }
 
   private platePoses(subject: Subject, caption: Caption): Pose[] {
     const { ptPerDeg, rowPt, topRow, telescope } = this.chart;
-    const { width, height } = plateSize(subject, caption);
+    const { width, height } = plateSize(subject, linesOnPlate(caption));
     const headroomPt =
       (topRow + 1) * rowPt - subject.direction.elevationDeg * ptPerDeg;
     const insistent =
       telescope || subject.role === 'major' || subject.role === 'user';
     const leadersPt = insistent ? MORE_PLATE_LEADERS_PT : PLATE_LEADERS_PT;
+    const depthPt = this.depthPt(subject);
     const inset = height / 2;
     const poses: Pose[] = [];
     for (const leaderPt of leadersPt) {
       const y = leaderPt > 0 ? -leaderPt - height : -leaderPt;
-      if (leaderPt < 0 || -y <= headroomPt) {
+      const hidesRange = !insistent && depthPt + y < PLATE_DEPTH_PT;
+      if (leaderPt < 0 || (-y <= headroomPt && !hidesRange)) {
         for (const x of [-width / 2, -inset, inset - width]) {
           poses.push(plate({ x, y, width, height }));
         }
@@ -173,9 +205,9 @@ function plate(box: ScreenRect): Pose {
 
 function plateSize(
   { role }: Subject,
-  caption: Caption,
+  caption: Lines,
 ): { width: number; height: number } {
-  const paddingPt = role === 'town' || role === 'lake' ? 2 : 4;
+  const paddingPt = role === 'town' || role === 'lake' ? 2.5 : 3.5;
   const height = caption.name.heightPt + 2 * paddingPt;
   const detailPt = caption.height
     ? PLATE_WORD_GAP_PT + caption.height.widthPt
@@ -185,7 +217,7 @@ function plateSize(
 
 /** On the horizon, or stepping down from it. A badge has no leader. */
 function badgePoses({ name }: Caption): Pose[] {
-  const height = name.heightPt + 6;
+  const height = name.heightPt + 7;
   const width = Math.max(height, name.widthPt + height / 2);
   return Array.from({ length: BADGE_STEPS }, (_, step): Pose => {
     const middle = step * BADGE_STEP_PT;

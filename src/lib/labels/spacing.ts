@@ -1,5 +1,5 @@
 import { RAD_PER_DEG, wrap180 } from '../geodesy/earth';
-import { smoothstep } from '../maths';
+import { clamp, smoothstep } from '../maths';
 import type { Chart } from './chart';
 import type { Gaps } from './clash';
 import type { Subject } from './subject';
@@ -23,9 +23,12 @@ export interface Spacing {
   mixed: Gaps;
 }
 
-export const LEADERS_APART_PT = 9;
+export const MAX_DOTS_APART_PT = 48;
+const MIN_DOTS_APART_PT = 11;
+const DOTS_APART_PT_PER_RANK = 4.5;
+const LEADERS_APART_PT = 8;
 /** Plates are heavy, so they keep well apart. */
-const PLATES_APART_PT = { across: 30, down: 20 };
+const PLATES_APART_PT = { across: 36, down: 22 };
 /** Labels already shown together may come this much closer before one has to go. */
 const INCUMBENT_SHARE = 0.6;
 
@@ -56,6 +59,17 @@ export function acrossPt(from: Spot, to: Spot): number {
   );
 }
 
+/** The further a summit trails a neighbour, the more room it leaves it, until the next zoom step. */
+export function dotsApartPt(better: Spot, lesser: Spot): number {
+  const lead = better.subject.rank - lesser.subject.rank;
+  const apartPt = clamp(
+    lead * DOTS_APART_PT_PER_RANK,
+    MIN_DOTS_APART_PT,
+    MAX_DOTS_APART_PT,
+  );
+  return lesser.incumbent ? apartPt / 2 : apartPt;
+}
+
 export function leadersApartPt(a: Spot, b: Spot): number {
   return LEADERS_APART_PT * (a.incumbent && b.incumbent ? INCUMBENT_SHARE : 1);
 }
@@ -73,12 +87,12 @@ export function spacingOf(
     sway * Math.min(Math.abs(acrossPt(a, b)), meanWidthPt) +
     smoothstep(0.4, 1, sway) * meanWidthPt;
   // Tilting the view leans upright lines, which shifts dots at different heights sideways.
-  const leanPt = telescope ? 0 : Math.min(8, Math.abs(a.yPt - b.yPt) * 0.1);
+  const leanPt = telescope ? 0 : Math.min(8, Math.abs(a.yPt - b.yPt) * 0.06);
   const leadersPt = telescope ? 2 : leadersApartPt(a, b) + leanPt;
   const bothInSky: Gaps = {
-    acrossPt: 11 * share,
+    acrossPt: 10 * share,
     downPt: 0.5,
-    besideLeaderPt: (telescope ? 4 : 7 * share) + leanPt,
+    besideLeaderPt: (telescope ? 4 : 5.5 * share) + leanPt,
     beyondLeaderPt: 0.5,
     leadersPt,
   };

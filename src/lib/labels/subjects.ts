@@ -12,8 +12,13 @@ const ROLES = {
 } as const satisfies Record<string, Role>;
 
 /** A town or lake needs this rank at one point for each degree; each doubling of the zoom asks less. */
-const LOWLAND_RANK = 13;
-const LOWLAND_RANK_PER_DOUBLING = 1.6;
+const LOWLAND_RANK = 13.2;
+const LOWLAND_RANK_PER_DOUBLING = 1.2;
+/** The best summits that may have a plate: so many for each point round the circle, */
+const PLATE_CANDIDATES_PER_PT = 0.08;
+/** but of a small number in sight only a share, which reaches all of them at this zoom. */
+const ALL_PLATES_PT_PER_DEG = 20;
+const MIN_PLATE_CANDIDATES = 24;
 /** Beyond any place's rank. */
 const OUTRANKS_ALL = 1_000;
 
@@ -50,7 +55,6 @@ export function userAt(
   };
 }
 
-/** Badges come last: they can always step down out of the way. */
 export function compassPoints(names: string[]): Subject[] {
   return names.map((title, index) => ({
     id: `compass/${index}`,
@@ -60,6 +64,19 @@ export function compassPoints(names: string[]): Subject[] {
     anchor: null,
     title,
   }));
+}
+
+/** The rank that earns a summit a plate: few do in a wide view, and more with each zoom step. */
+export function leastPlateRank(places: Subject[], { ptPerDeg }: Chart): number {
+  const summits = places.filter(isSummit);
+  const count = Math.min(
+    PLATE_CANDIDATES_PER_PT * 360 * ptPerDeg,
+    Math.max(
+      MIN_PLATE_CANDIDATES,
+      (summits.length * ptPerDeg) / ALL_PLATES_PT_PER_DEG,
+    ),
+  );
+  return summits[Math.floor(count)]?.rank ?? -Infinity;
 }
 
 /** Leaves out towns and lakes too slight for this zoom. */

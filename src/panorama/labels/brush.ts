@@ -1,14 +1,36 @@
 import type { ScreenPoint, ScreenRect } from '../../lib/camera/look';
 import type { Font, TextLine } from '../../lib/labels/caption';
+import { smoothstep } from '../../lib/maths';
 import { cssFont } from './fonts';
 import { SpriteAtlas, type Sprite } from './spriteAtlas';
 import { SpriteBatch, type Tint } from './spriteBatch';
 
-/** Room round a line of text for accents, tall scripts and the halo, in ems. */
+/** Room round a line of text for accents and tall scripts, in ems. */
 const TEXT_RIM_EMS = 0.4;
 /** From the middle of a line down to its baseline, in ems. */
 const BASELINE_EMS = 0.36;
-const HALO_WIDTH_PT = 3;
+const FEATHER_STOPS = 6;
+
+function feathered(
+  canvas: CanvasRenderingContext2D,
+  radius: number,
+  featherPx: number,
+): CanvasGradient {
+  const middle = radius + 1;
+  const fill = canvas.createRadialGradient(
+    middle,
+    middle,
+    radius - featherPx,
+    middle,
+    middle,
+    radius,
+  );
+  for (let stop = 0; stop <= FEATHER_STOPS; stop++) {
+    const share = stop / FEATHER_STOPS;
+    fill.addColorStop(share, `rgba(255, 255, 255, ${smoothstep(1, 0, share)})`);
+  }
+  return fill;
+}
 
 /** Draws tinted text and shapes, given in points, on whole device pixels. */
 export class Brush {
@@ -50,30 +72,23 @@ export class Brush {
     this.batch.draw(this.atlas.texture, rollDeg);
   }
 
-  /** `at` is the top left of the line. A halo is the text's outline, to go beneath it. */
-  text(
-    line: TextLine,
-    at: ScreenPoint,
-    tint: Tint,
-    part: 'letters' | 'halo' = 'letters',
-  ): void {
+  /** `at` is the top left of the line. */
+  text(line: TextLine, at: ScreenPoint, tint: Tint): void {
     const { text, font, widthPt, heightPt } = line;
     const ratio = this.pixelRatio;
     const rim = Math.ceil(font.sizePt * TEXT_RIM_EMS * ratio);
     const baseline =
       rim + Math.round((heightPt / 2 + font.sizePt * BASELINE_EMS) * ratio);
-    const key = `${part} ${font.face} ${font.style} ${font.weight} ${font.sizePt} ${text}`;
+    const key = `${font.face} ${font.style} ${font.weight} ${font.sizePt} ${text}`;
     const sprite = this.atlas.sprite(key, () => ({
       width: Math.ceil(widthPt * ratio) + 2 * rim,
       height: Math.ceil(heightPt * ratio) + 2 * rim,
       paint: canvas => {
         this.setFont(font);
-        canvas.fillStyle = canvas.strokeStyle = 'white';
-        if (part === 'halo') {
-          canvas.lineJoin = 'round';
-          canvas.lineWidth = HALO_WIDTH_PT * ratio;
-          canvas.strokeText(text, rim, baseline);
-        } else {
+        canvas.fillStyle = 'white';
+        canvas.fillText(text, rim, baseline);
+        if (font.face === 'heading') {
+          // Its strokes are thin for a bold; a second coat holds up better in glare.
           canvas.fillText(text, rim, baseline);
         }
       },
@@ -92,9 +107,15 @@ export class Brush {
     );
   }
 
-  /** A box with round ends: the two halves of a disc, and its middle stretched between them. */
-  pill(box: ScreenRect, tint: Tint): void {
-    const sprite = this.circle(Math.round(box.height * this.pixelRatio));
+  /**
+   * A box with round ends: the two halves of a disc, and its middle stretched
+   * between them. Its outer `featherPt` fade away.
+   */
+  pill(box: ScreenRect, tint: Tint, featherPt: number = 0): void {
+    const sprite = this.circle(
+      Math.round(box.height * this.pixelRatio),
+      featherPt * this.pixelRatio,
+    );
     const { height } = sprite;
     const half = sprite.width / 2;
     const x = this.snap(box.x) - 1;
@@ -150,13 +171,14 @@ export class Brush {
     );
   }
 
-  private circle(diameterPx: number): Sprite {
-    return this.atlas.sprite(`disc ${diameterPx}`, () => ({
+  private circle(diameterPx: number, featherPx: number = 0): Sprite {
+    return this.atlas.sprite(`disc ${diameterPx} ${featherPx}`, () => ({
       width: diameterPx + 2,
       height: diameterPx + 2,
       paint: canvas => {
         const radius = diameterPx / 2;
-        canvas.fillStyle = 'white';
+        canvas.fillStyle =
+          featherPx > 0 ? feathered(canvas, radius, featherPx) : 'white';
         canvas.beginPath();
         canvas.arc(radius + 1, radius + 1, radius, 0, 2 * Math.PI);
         canvas.fill();

@@ -1,39 +1,47 @@
 import type { Camera, ScreenPoint } from '../../lib/camera/look';
-import { projector, unproject } from '../../lib/camera/projection';
-import type { Direction, GeoPoint } from '../../lib/geodesy/earth';
-import { dotOf, type ShownLabel } from '../../lib/labels/arrange';
+import { unproject } from '../../lib/camera/projection';
+import type { GeoPoint } from '../../lib/geodesy/earth';
+import type { ShownLabel } from '../../lib/labels/arrange';
 import { Fades, type FadingLabel } from '../../lib/labels/fades';
 import { nearestTarget, type Target } from '../../lib/labels/hit';
-import { inkFor, type Ink } from '../../lib/labels/ink';
+import {
+  glowTopDeg,
+  inkFor,
+  veilFor,
+  type Backdrop,
+  type Ink,
+  type SkyLuminance,
+} from '../../lib/labels/ink';
 import { Labeller } from '../../lib/labels/labeller';
 import { Room } from '../../lib/labels/room';
+import { Stage } from '../../lib/labels/stage';
 import type { Place } from '../../lib/place';
 import type { Outlook } from '../../lib/sightlines/sight';
 import type { Display, ScreenLabel } from '../messages';
 import { Brush } from './brush';
 import { loadHeadingFont } from './fonts';
-import { paintInSky, paintOnPlate } from './paintLabel';
+import { paintInSky, paintOnPlate, paintVeil } from './paintLabel';
 
 export interface LabelFrame {
   camera: Camera;
   eye: GeoPoint;
   pixelRatio: number;
-  /** Relative luminance, from 0 to 1. */
-  skyLuminance(direction: Direction): number;
+  skyLuminance: SkyLuminance;
   nowMs: number;
 }
 
 export type LabelHit = { kind: 'place'; place: Place } | { kind: 'user' };
 
-/** Under a sky this dim, white plates would glare. */
-const NIGHT_LUMINANCE = 0.25;
-
-function isNight({ skyLuminance }: LabelFrame): boolean {
-  const total = [0, 90, 180, 270].reduce(
-    (sum, bearingDeg) => sum + skyLuminance({ bearingDeg, elevationDeg: 10 }),
-    0,
+function backdropOf(
+  { dot, box }: ShownLabel,
+  { camera, skyLuminance }: LabelFrame,
+): Backdrop {
+  const level = { ...camera, rollDeg: 0 };
+  const x = dot.x + box.x + box.width / 2;
+  const behind = [box.y, box.y + box.height].map(y =>
+    skyLuminance(unproject(level, { x, y: dot.y + y })),
   );
-  return total / 4 < NIGHT_LUMINANCE;
+  return { dimmest: Math.min(...behind), brightest: Math.max(...behind) };
 }
 
 /** Draws labels, compass badges and the user's mark over the finished picture. */
@@ -45,7 +53,7 @@ export class LabelLayer {
   private readonly fades = new Fades();
   private fontLoaded = false;
   private reducedMotion = false;
-  private inks = new Map<string, Ink>();
+  private ink: Ink = 'dark';
   private drawn: { camera: Camera; labels: ShownLabel[] } | null = null;
 
   constructor(gl: WebGL2RenderingContext) {
@@ -78,16 +86,20 @@ export class LabelLayer {
     }
     const { camera, eye, nowMs } = frame;
     this.brush.setPixelRatio(frame.pixelRatio);
+    const glowDeg = glowTopDeg(frame.skyLuminance);
+    this.labeller.setGlow(glowDeg ?? -90);
     const labels = this.labeller.labelsFor(camera, eye);
     this.drawn = { camera, labels };
-    const project = projector({ ...camera, rollDeg: 0 });
+    const stage = new Stage(camera, eye, []);
     const fading = this.fades.advance(
       labels,
       nowMs,
       this.reducedMotion,
-      subject => dotOf(subject, eye, project),
+      subject => stage.dotOf(subject),
     );
-    this.brush.frame(camera.rollDeg, () => this.paint(fading, frame));
+    this.brush.frame(camera.rollDeg, () =>
+      this.paint(fading, frame, glowDeg !== null),
+    );
     return this.fades.moving;
   }
 
@@ -125,32 +137,29 @@ export class LabelLayer {
       }));
   }
 
-  private paint(fading: FadingLabel[], frame: LabelFrame): void {
-    const night = isNight(frame);
-    const inks = new Map<string, Ink>();
+  private paint(
+    fading: FadingLabel[],
+    frame: LabelFrame,
+    night: boolean,
+  ): void {
+    const { brush } = this;
+    const inSky = fading.filter(({ label }) => label.pose.sky);
+    const backdrops = inSky.map(({ label }) => backdropOf(label, frame));
+    this.ink = inkFor(backdrops, this.ink);
+    inSky.forEach(({ label, opacity, slidePt }, index) => {
+      const veil = veilFor(this.ink, backdrops[index]);
+      if (veil > 0) {
+        brush.opacity = opacity;
+        paintVeil(brush, label, slidePt, this.ink, veil);
+      }
+    });
     for (const { label, opacity, slidePt } of fading) {
-      this.brush.opacity = opacity;
+      brush.opacity = opacity;
       if (label.pose.sky) {
-        const ink = this.inkOf(label, frame);
-        inks.set(label.subject.id, ink);
-        paintInSky(this.brush, label, slidePt, ink);
+        paintInSky(brush, label, slidePt, this.ink);
       } else {
-        paintOnPlate(this.brush, label, night);
+        paintOnPlate(brush, label, night);
       }
     }
-    this.inks = inks;
-  }
-
-  private inkOf({ subject, dot, box }: ShownLabel, frame: LabelFrame): Ink {
-    const level = { ...frame.camera, rollDeg: 0 };
-    const x = dot.x + box.x + box.width / 2;
-    const behind = [box.y, box.y + box.height].map(y =>
-      frame.skyLuminance(unproject(level, { x, y: dot.y + y })),
-    );
-    return inkFor(
-      Math.min(...behind),
-      Math.max(...behind),
-      this.inks.get(subject.id),
-    );
   }
 }

@@ -1,8 +1,12 @@
 import type { ScreenPoint, ScreenRect } from '../../lib/camera/look';
 import type { ShownLabel } from '../../lib/labels/arrange';
-import type { Caption } from '../../lib/labels/caption';
+import { linesOnPlate, type Lines } from '../../lib/labels/caption';
 import type { Ink } from '../../lib/labels/ink';
-import { LEADER_TO_TEXT_PT, PLATE_WORD_GAP_PT } from '../../lib/labels/pose';
+import {
+  LEADER_TO_TEXT_PT,
+  PLATE_WORD_GAP_PT,
+  type Pose,
+} from '../../lib/labels/pose';
 import type { Role } from '../../lib/labels/subject';
 import { dayPalette, nightPalette } from '../../styles/tokens';
 import type { Brush } from './brush';
@@ -31,7 +35,7 @@ const TEAL = tint(dayPalette.accentText);
 const WATER = tint('#0B3F73', 0.74);
 
 const DAY_PLATE: PlateColours = {
-  plate: faded(WHITE, 0.92),
+  plate: faded(WHITE, 0.86),
   name: DARK,
   height: TEAL,
 };
@@ -75,16 +79,51 @@ const DOTS: Record<Role, [number, Tint][]> = {
 };
 
 const LEADER_WIDTH_PT = 0.75;
+const VEIL_FEATHER_PT = 18;
 const BADGE_RIM_PT = 1;
 
 function boxOf({ dot, box }: ShownLabel, slidePt: number): ScreenRect {
   return { ...box, x: dot.x + box.x, y: dot.y + box.y + slidePt };
 }
 
+function grown({ x, y, width, height }: ScreenRect, byPt: number): ScreenRect {
+  return {
+    x: x - byPt,
+    y: y - byPt,
+    width: width + 2 * byPt,
+    height: height + 2 * byPt,
+  };
+}
+
 function paintDot(brush: Brush, { subject, dot }: ShownLabel): void {
   for (const [diameterPt, colour] of DOTS[subject.role]) {
     brush.disc(dot, diameterPt, colour);
   }
+}
+
+/** A soft shadow or glow behind text in the sky. */
+export function paintVeil(
+  brush: Brush,
+  label: ShownLabel,
+  slidePt: number,
+  ink: Ink,
+  opacity: number,
+): void {
+  const box = grown(boxOf(label, slidePt), VEIL_FEATHER_PT - 2);
+  brush.pill(
+    box,
+    faded(ink === 'dark' ? WHITE : DARK, opacity),
+    VEIL_FEATHER_PT,
+  );
+}
+
+function textLeftPt({ form }: Pose, dotX: number, widthPt: number): number {
+  if (form === 'centre') {
+    return dotX - widthPt / 2;
+  }
+  return form === 'right'
+    ? dotX + LEADER_TO_TEXT_PT
+    : dotX - LEADER_TO_TEXT_PT - widthPt;
 }
 
 /** Name above height, beside the leader. */
@@ -95,18 +134,14 @@ export function paintInSky(
   ink: Ink,
 ): void {
   const { dot, caption, pose } = label;
-  const [colour, opposite] = ink.dark ? [DARK, WHITE] : [WHITE, DARK];
-  let { y } = boxOf(label, slidePt);
-  brush.upright(dot.x, y + 1, dot.y, LEADER_WIDTH_PT, faded(colour, 0.72));
+  const colour = ink === 'dark' ? DARK : WHITE;
+  const box = boxOf(label, slidePt);
+  const leaderTopY = dot.y + label.leaderTopPt + slidePt + 1;
+  brush.upright(dot.x, leaderTopY, dot.y, LEADER_WIDTH_PT, faded(colour, 0.66));
+  let { y } = box;
   for (const line of [caption.name, caption.height]) {
     if (line) {
-      const x =
-        pose.form === 'right'
-          ? dot.x + LEADER_TO_TEXT_PT
-          : dot.x - LEADER_TO_TEXT_PT - line.widthPt;
-      if (ink.halo > 0) {
-        brush.text(line, { x, y }, faded(opposite, ink.halo), 'halo');
-      }
+      const x = textLeftPt(pose, dot.x, line.widthPt);
       brush.text(line, { x, y }, colour);
       y += line.heightPt;
     }
@@ -116,7 +151,7 @@ export function paintInSky(
 
 function paintInOneLine(
   brush: Brush,
-  { name, height }: Caption,
+  { name, height }: Lines,
   middle: ScreenPoint,
   colours: PlateColours,
 ): void {
@@ -143,13 +178,7 @@ export function paintOnPlate(
   const colours = OWN_PLATES[subject.role] ?? (night ? NIGHT_PLATE : DAY_PLATE);
   if (subject.role === 'compass') {
     brush.pill(box, faded(WHITE, 0.85));
-    const face = {
-      x: box.x + BADGE_RIM_PT,
-      y: box.y + BADGE_RIM_PT,
-      width: box.width - 2 * BADGE_RIM_PT,
-      height: box.height - 2 * BADGE_RIM_PT,
-    };
-    brush.pill(face, colours.plate);
+    brush.pill(grown(box, -BADGE_RIM_PT), colours.plate);
   } else {
     const [top, bottom] =
       box.y < dot.y ? [box.y + box.height, dot.y] : [dot.y, box.y];
@@ -158,5 +187,5 @@ export function paintOnPlate(
     brush.pill(box, colours.plate);
   }
   const middle = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-  paintInOneLine(brush, caption, middle, colours);
+  paintInOneLine(brush, linesOnPlate(caption), middle, colours);
 }
