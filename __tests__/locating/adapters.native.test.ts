@@ -58,7 +58,7 @@ const lastFix = () => listener.onFix.mock.lastCall[0];
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest.spyOn(Date, 'now').mockReturnValue(NOW_MS);
+  jest.useFakeTimers({ now: NOW_MS });
 });
 afterEach(() => stop());
 
@@ -105,13 +105,33 @@ function onAndroid() {
 
   it('fetches the cached fix with its true age, and leaves no second request running', () => {
     stop = watchFixes(true, listener);
-    const [options, succeed] = receiver.getCurrentPosition.mock.lastCall;
+    const [options, succeed] = receiver.getCurrentPosition.mock.calls[0];
     succeed({
       coords: { ...ON_GORNERGRAT, ...gps },
       timestamp: NOW_MS - 10_800_000,
     });
     expect(lastFix().atMs).toBe(NOW_MS - 10_800_000);
     expect(options.timeout).toBe(1);
+  });
+
+  it('asks the network provider only while GPS is silent', () => {
+    const requests = () =>
+      receiver.getCurrentPosition.mock.calls.filter(
+        ([options]) => !options.enableHighAccuracy,
+      );
+    stop = watchFixes(true, listener);
+    jest.advanceTimersByTime(15_000);
+    expect(requests()).toHaveLength(2);
+    requests()[1][1]({
+      coords: { ...ON_GORNERGRAT, accuracy: 20, altitude: 0, speed: 0 },
+      timestamp: Date.now(),
+    });
+    expect(lastFix().accuracyM).toBe(20);
+    report(gps);
+    jest.advanceTimersByTime(9000);
+    stop();
+    jest.advanceTimersByTime(60_000);
+    expect(requests()).toHaveLength(2);
   });
 
   it('uses low accuracy under an approximate grant, whose fixes may be replayed late', () => {

@@ -26,8 +26,17 @@ function flyTo(state: LocatingState, viewpoint: Viewpoint): Step {
 /** Takes the view to a current fix, and follows from there. */
 export function arrive(state: LocatingState, motion: Motion): Step {
   const anchor = anchorAt(motion.fix, state.airborne.altitudeM);
+  // A stand-in put the card away, but a poor fix in its place deserves one.
+  const promptWanted = state.promptWanted || state.standIn !== null;
   return flyTo(
-    { ...state, motion, anchor, mode: 'following', standIn: null },
+    {
+      ...state,
+      motion,
+      anchor,
+      promptWanted,
+      mode: 'following',
+      standIn: null,
+    },
     anchor.viewpoint,
   );
 }

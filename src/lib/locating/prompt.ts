@@ -1,4 +1,4 @@
-import { currentFix, type LocatingState, type Offer } from './state';
+import { type LocatingState, type Offer } from './state';
 import { fixAgeMs, receptionOf, type Reception } from './status';
 
 export type PromptReason = Exclude<
@@ -20,6 +20,8 @@ export interface Prompt {
 
 /** Most first fixes are poor for a moment, which is not worth a card. */
 const POOR_GRACE_MS = 3000;
+/** An estimate is good to about 25 km, which a train covers in this time. */
+const BEATS_ESTIMATE_MS = 15 * 60_000;
 
 function reasonOf(state: LocatingState): PromptReason | null {
   const { kind } = receptionOf(state);
@@ -60,14 +62,16 @@ function remedies(state: LocatingState, reason: PromptReason): Offer[] {
 }
 
 function substitutes(state: LocatingState): Offer[] {
-  // The view is already on something better than an estimate.
-  if (currentFix(state)) {
+  const ageMs = fixAgeMs(state);
+  const onRecentFix =
+    state.mode === 'following' && (ageMs ?? Infinity) < BEATS_ESTIMATE_MS;
+  if (onRecentFix) {
     return [];
   }
   const offers: Offer[] = [];
   const lastKnownShown =
     state.mode === 'following' || state.standIn === 'lastKnown';
-  if (fixAgeMs(state) !== null && !lastKnownShown) {
+  if (ageMs !== null && !lastKnownShown) {
     offers.push('lastKnown');
   }
   if (state.online && state.standIn !== 'network') {
