@@ -47,13 +47,17 @@ export async function settlePlaces(
   const lifts: Lift[] = [];
   for (const [done, place] of onTerrain.entries()) {
     onProgress(done, onTerrain.length);
-    const [layer] = mosaic.layersWithin(boundsAround(place, 0));
-    const ground = await mosaic.sample(
-      Lattice.around(place, layer.finestZoom, 0),
-    );
+    const [{ finestZoom }] = mosaic.layersWithin(boundsAround(place, 0));
+    const ground = await mosaic.sample(Lattice.around(place, finestZoom, 0));
     if (ground.roughShare[0] >= 0.5) continue;
     if (place.kind === 'peak') {
-      const summit = await surveySummit(place, place.elevationM, mosaic, layer);
+      const detail = { finestZoom, cellM: ground.coarsestCellM };
+      const summit = await surveySummit(
+        place,
+        place.elevationM,
+        mosaic,
+        detail,
+      );
       if (!summit) {
         doubted.add(place);
         continue;
@@ -61,7 +65,7 @@ export async function settlePlaces(
       place.lat = summit.lat;
       place.lon = summit.lon;
       place.elevationM = summit.eleM;
-      lifts.push(await planLift(summit, mosaic, layer));
+      lifts.push(await planLift(summit, mosaic, detail));
     }
     place.elevationM ??= Math.round(ground.heightsM[0]);
     labelled.push(place);

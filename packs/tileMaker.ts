@@ -7,7 +7,7 @@ import {
   COVER_IS_WATER,
   type HeightTile,
 } from '../src/lib/pack/heightTile';
-import { boundsAround, BoundsIndex, widened } from './boundsIndex';
+import { BoundsIndex, widened } from './boundsIndex';
 import { floodLake, type Lake } from './cover/lakes';
 import { forCoveredNodes, type Outline } from './cover/outlines';
 import type { Ground, Mosaic } from './elevation/mosaic';
@@ -57,9 +57,7 @@ export class TileMaker {
 
   constructor(mosaic: Mosaic, { lifts, lakes, glaciers }: Landmarks) {
     this.mosaic = mosaic;
-    this.lifts = new BoundsIndex(lifts, lift =>
-      boundsAround(lift.summit, lift.radiusM),
-    );
+    this.lifts = new BoundsIndex(lifts, lift => lift.risesM.lattice.bounds);
     this.lakes = new BoundsIndex(lakes, lake => lake.bounds);
     this.glaciers = new BoundsIndex(glaciers, glacier => glacier.bounds);
   }
@@ -82,6 +80,8 @@ export class TileMaker {
     const cover = new Uint8Array(water.length);
     for (let node = 0; node < water.length; node++) {
       heightsM[node] = Math.round(ground.heightsM[node]);
+      const isBare = water[node] + ice[node] + ground.roughShare[node] === 0;
+      if (isBare) continue;
       cover[node] = coverByte(water[node], ice[node], ground.roughShare[node]);
     }
     return { heightsM, cover };

@@ -5,10 +5,10 @@ import {
   type Catalogue,
   type ChunkKey,
 } from '../src/lib/pack/chunkKey';
-import { encodeHeightTile } from '../src/lib/pack/heightCodec';
 import { COVER_IS_ROUGH } from '../src/lib/pack/heightTile';
 import { Mosaic } from './elevation/mosaic';
 import { sha256, writeUnder } from './output/bundles';
+import { packHeights } from './output/packHeights';
 import { PROJECT_ROOT } from './sources';
 import { TileMaker } from './tileMaker';
 
@@ -26,7 +26,7 @@ export async function writeWorldRelief(): Promise<void> {
       const heights = await maker.make(tile);
       const hasLand = heights.cover.some(cover => cover & COVER_IS_ROUGH);
       if (!hasLand) continue;
-      const bytes = encodeHeightTile(heights);
+      const bytes = packHeights(heights);
       const key = chunkKey('elevation', tile);
       chunks[key] = Buffer.from(bytes).toString('base64');
       catalogue[key] = sha256(bytes).slice(0, 8);

@@ -8,7 +8,6 @@ import {
 } from '../src/lib/pack/area';
 import { chunkKey, type ChunkKey } from '../src/lib/pack/chunkKey';
 import { tilesWhere } from '../src/lib/pack/coverage';
-import { encodeHeightTile } from '../src/lib/pack/heightCodec';
 import { manifestPath, type ChunkEntry } from '../src/lib/pack/manifest';
 import { encodePlaces } from '../src/lib/pack/placesCodec';
 import type { Place } from '../src/lib/place';
@@ -21,6 +20,7 @@ import { Mosaic } from './elevation/mosaic';
 import { readFeatures, type CoverPolygon } from './features';
 import { writeBundles, writeUnder, type Chunk } from './output/bundles';
 import { areaManifest } from './output/manifests';
+import { packHeights } from './output/packHeights';
 import { settlePlaces } from './settlePlaces';
 import { TileMaker } from './tileMaker';
 
@@ -68,7 +68,9 @@ function placesByArea(places: Place[]): Map<AreaId, Place[]> {
   const areas = new Map<AreaId, Place[]>();
   for (const place of [...places].sort((a, b) => b.importance - a.importance)) {
     const id = areaIdAt(place);
-    if (!areas.get(id)?.push(place)) areas.set(id, [place]);
+    const inArea = areas.get(id) ?? [];
+    inArea.push(place);
+    areas.set(id, inArea);
   }
   return areas;
 }
@@ -126,7 +128,7 @@ export async function writePacks(
       ? [{ key: chunkKey('names', group[0]), bytes: encodePlaces(named) }]
       : [];
     for (const tile of group) {
-      const bytes = encodeHeightTile(await maker.make(tile));
+      const bytes = packHeights(await maker.make(tile));
       chunks.push({ key: chunkKey('elevation', tile), bytes });
       report('Making tiles', ++done, total);
     }

@@ -12,11 +12,11 @@ import {
   type ElevationSource,
 } from './grid';
 import { Raster, tapsAt, type Taps } from './raster';
-import { edgeFade, type Footprint } from './seams';
+import { edgeFade, type Fade, type Footprint } from './seams';
 
 const RELIEF_DIR = path.join(__dirname, '..', 'relief');
 
-/** Samples kept in memory, at 6 bytes each. */
+/** Samples kept in memory, at 4 to 6 bytes each. */
 const CACHED_SAMPLES = 110e6;
 
 /** A sample speaks for half a cell around it; a little more closes hairline gaps. */
@@ -33,6 +33,8 @@ export interface Ground {
   seaShare: Float32Array;
   /** The share that only the world relief could supply. */
   roughShare: Float32Array;
+  /** Of the sources that were needed, the world relief aside. */
+  coarsestCellM: number;
 }
 
 function toLayer(source: ElevationSource): Layer {
@@ -44,18 +46,66 @@ function toLayer(source: ElevationSource): Layer {
   };
 }
 
-/** The lattice's columns or rows that lie between two coordinates. */
-function linesBetween(
-  coordinates: Float64Array,
-  min: number,
-  max: number,
-  tapsOf: (coordinate: number) => Taps,
-): { index: number; coordinate: number; taps: Taps }[] {
-  return Array.from(coordinates).flatMap((coordinate, index) =>
-    coordinate >= min && coordinate <= max
-      ? [{ index, coordinate, taps: tapsOf(coordinate) }]
-      : [],
-  );
+/** One of a lattice's columns or rows, where it crosses a source. */
+interface Line {
+  index: number;
+  degrees: number;
+  taps: Taps;
+}
+
+interface Crossing {
+  size: number;
+  columns: Line[];
+  rows: Line[];
+}
+
+function crossingOf(lattice: Lattice, { bounds, source }: Layer): Crossing {
+  const { grid } = source;
+  const midLon = (bounds.minLon + bounds.maxLon) / 2;
+  const crossing: Crossing = { size: lattice.size, columns: [], rows: [] };
+  for (let index = 0; index < lattice.size; index++) {
+    const lat = lattice.lats[index];
+    const lon =
+      lattice.lons[index] +
+      360 * Math.round((midLon - lattice.lons[index]) / 360);
+    if (lon >= bounds.minLon && lon <= bounds.maxLon) {
+      const taps = tapsAt(gridColumnAt(grid, lon), grid.columns);
+      crossing.columns.push({ index, degrees: lon, taps });
+    }
+    if (lat >= bounds.minLat && lat <= bounds.maxLat) {
+      const taps = tapsAt(gridRowAt(grid, lat), grid.rows);
+      crossing.rows.push({ index, degrees: lat, taps });
+    }
+  }
+  return crossing;
+}
+
+function isFilled(unfilled: Float32Array): boolean {
+  return unfilled.every(share => share === 0);
+}
+
+/** Gives a source its share of what is still unfilled at each node. */
+function blendIn(
+  raster: Raster,
+  fade: Fade | undefined,
+  { size, columns, rows }: Crossing,
+  { heightsM, seaShare }: Ground,
+  unfilled: Float32Array,
+): void {
+  for (const row of rows) {
+    for (let i = 0; i < columns.length; i++) {
+      const { index, degrees, taps } = columns[i];
+      const node = row.index * size + index;
+      if (unfilled[node] === 0) continue;
+      const share =
+        unfilled[node] *
+        raster.trust(taps, row.taps) *
+        (fade ? fade(row.degrees, degrees) : 1);
+      heightsM[node] += share * raster.heightM(taps, row.taps);
+      seaShare[node] += share * raster.seaShare(taps, row.taps);
+      unfilled[node] -= share;
+    }
+  }
 }
 
 /** All elevation sources as one surface: the finest wins, and the world relief lies under all. */
@@ -64,7 +114,7 @@ export class Mosaic {
   readonly layers: Layer[];
   private readonly index: BoundsIndex<Layer>;
   private readonly relief: BoundsIndex<Layer>;
-  private readonly fades = new Map<Layer, ReturnType<typeof edgeFade>>();
+  private readonly fades = new Map<Layer, Fade>();
   /** Least recently used first. */
   private readonly rasters = new Map<Layer, Raster>();
   private cachedSamples = 0;
@@ -91,55 +141,24 @@ export class Mosaic {
 
   async sample(lattice: Lattice): Promise<Ground> {
     const nodes = lattice.size ** 2;
-    const ground = {
+    const ground: Ground = {
       heightsM: new Float32Array(nodes),
       seaShare: new Float32Array(nodes),
+      roughShare: new Float32Array(nodes),
+      coarsestCellM: 0,
     };
     const unfilled = new Float32Array(nodes).fill(1);
-    for (const layer of this.index.within(lattice.bounds)) {
-      await this.blendIn(layer, lattice, ground, unfilled);
-    }
-    const roughShare = unfilled.slice();
-    for (const layer of this.relief.within(lattice.bounds)) {
-      await this.blendIn(layer, lattice, ground, unfilled);
-    }
-    return { ...ground, roughShare };
-  }
-
-  private async blendIn(
-    layer: Layer,
-    lattice: Lattice,
-    { heightsM, seaShare }: Omit<Ground, 'roughShare'>,
-    unfilled: Float32Array,
-  ): Promise<void> {
-    if (!unfilled.some(share => share > 0)) return;
-    const { bounds } = layer;
-    const { grid } = layer.source;
-    const midLon = (bounds.minLon + bounds.maxLon) / 2;
-    const columns = linesBetween(
-      lattice.lons.map(lon => lon + 360 * Math.round((midLon - lon) / 360)),
-      bounds.minLon,
-      bounds.maxLon,
-      lon => tapsAt(gridColumnAt(grid, lon), grid.columns),
-    );
-    const rows = linesBetween(lattice.lats, bounds.minLat, bounds.maxLat, lat =>
-      tapsAt(gridRowAt(grid, lat), grid.rows),
-    );
-    const fade = this.fades.get(layer);
-    const raster = await this.rasterOf(layer);
-    for (const row of rows) {
-      for (const { index, coordinate, taps } of columns) {
-        const node = row.index * lattice.size + index;
-        if (unfilled[node] === 0) continue;
-        const share =
-          unfilled[node] *
-          raster.trust(taps, row.taps) *
-          (fade ? fade(row.coordinate, coordinate) : 1);
-        heightsM[node] += share * raster.heightM(taps, row.taps);
-        seaShare[node] += share * raster.seaShare(taps, row.taps);
-        unfilled[node] -= share;
+    for (const index of [this.index, this.relief]) {
+      ground.roughShare.set(unfilled);
+      for (const layer of index.within(lattice.bounds)) {
+        if (isFilled(unfilled)) break;
+        const raster = await this.rasterOf(layer);
+        const crossing = crossingOf(lattice, layer);
+        blendIn(raster, this.fades.get(layer), crossing, ground, unfilled);
+        if (index === this.index) ground.coarsestCellM = layer.cellM;
       }
     }
+    return ground;
   }
 
   private async rasterOf(layer: Layer): Promise<Raster> {

@@ -12,14 +12,14 @@ export interface Taps {
   share: number;
   /** The first of four samples, and their weights. */
   first: number;
-  weights: Float64Array;
+  weights: number[];
 }
 
 export const MIN_SAMPLES = 4;
 
 /** Catmull-Rom, with the samples continued in a straight line past each end. */
 export function tapsAt(position: number, samples: number): Taps {
-  const cell = clamp(Math.floor(position), 0, samples - 2);
+  const cell = Math.max(0, Math.min(samples - 2, Math.floor(position)));
   const t = position - cell;
   const cubic =
     t < 0 || t > 1
@@ -30,8 +30,11 @@ export function tapsAt(position: number, samples: number): Taps {
           (t * (t * (4 - 3 * t) + 1)) / 2,
           (t * t * (t - 1)) / 2,
         ];
+  if (cell > 0 && cell < samples - 2) {
+    return { cell, share: t, first: cell - 1, weights: cubic };
+  }
   const first = clamp(cell - 1, 0, samples - MIN_SAMPLES);
-  const weights = new Float64Array(4);
+  const weights = [0, 0, 0, 0];
   cubic.forEach((weight, i) => {
     const sample = cell - 1 + i;
     const inside = clamp(sample, 0, samples - 1);
@@ -41,12 +44,16 @@ export function tapsAt(position: number, samples: number): Taps {
   return { cell, share: clamp(t, 0, 1), first, weights };
 }
 
+function unlessBlank(mask: Uint8Array): Uint8Array | null {
+  return mask.some(value => value > 0) ? mask : null;
+}
+
 /** A source's heights, mended and ready to be sampled. */
 export class Raster {
   private readonly columns: number;
   private readonly heightsM: Float32Array;
-  private readonly sea: Uint8Array;
-  private readonly voidDepths: Uint8Array;
+  private readonly sea: Uint8Array | null;
+  private readonly voidDepths: Uint8Array | null;
 
   /** Takes `heightsM` over. */
   constructor(grid: Grid, heightsM: Float32Array) {
@@ -54,9 +61,9 @@ export class Raster {
     this.columns = grid.columns;
     this.heightsM = heightsM;
     voidSpikes(heightsM, grid.columns, cellM);
-    this.voidDepths = voidDepths(heightsM, grid.columns);
+    this.voidDepths = unlessBlank(voidDepths(heightsM, grid.columns));
     fillVoids(heightsM, grid.columns);
-    this.sea = levelSea(heightsM, grid, cellM);
+    this.sea = unlessBlank(levelSea(heightsM, grid, cellM));
     restoreCrests(heightsM, grid.columns, cellM);
   }
 
@@ -83,12 +90,14 @@ export class Raster {
   }
 
   seaShare(across: Taps, down: Taps): number {
-    return this.bilinear(this.sea, across, down);
+    return this.sea ? this.bilinear(this.sea, across, down) : 0;
   }
 
   /** 1, falling to 0 deep inside a large void. */
   trust(across: Taps, down: Taps): number {
-    return 1 - this.bilinear(this.voidDepths, across, down) / 255;
+    return this.voidDepths
+      ? 1 - this.bilinear(this.voidDepths, across, down) / 255
+      : 1;
   }
 
   private bilinear(values: Uint8Array, across: Taps, down: Taps): number {

@@ -20,6 +20,8 @@ export interface Footprint {
   cellM: number;
 }
 
+export type Fade = (lat: number, lon: number) => number;
+
 function without(box: Bounds, hole: Bounds): Bounds[] {
   const minLat = Math.max(box.minLat, hole.minLat);
   const maxLat = Math.min(box.maxLat, hole.maxLat);
@@ -41,7 +43,7 @@ function without(box: Bounds, hole: Bounds): Bounds[] {
 export function edgeFade(
   { bounds, cellM }: Footprint,
   all: BoundsIndex<Footprint>,
-): (lat: number, lon: number) => number {
+): Fade {
   const midLat = (bounds.minLat + bounds.maxLat) / 2;
   const midLon = (bounds.minLon + bounds.maxLon) / 2;
   const beneathM = Math.min(
@@ -75,6 +77,8 @@ export function edgeFade(
       const east = Math.max(gap.minLon - lon, lon - gap.maxLon, 0) * lonScale;
       nearest = Math.min(nearest, north * north + east * east);
     }
-    return smoothstep(0, fadeDeg, Math.sqrt(nearest));
+    return nearest < fadeDeg * fadeDeg
+      ? smoothstep(0, fadeDeg, Math.sqrt(nearest))
+      : 1;
   };
 }

@@ -1,9 +1,14 @@
-export const HIGHEST_M = 8900;
+const HIGHEST_M = 8900;
 const DEEPEST_M = -11_100;
 
 /** No real needle or shaft stands out from all around it by more than this. */
 const SPIKE_BASE_M = 60;
 const SPIKE_PER_CELL = 1.5;
+
+/** East and south to each of a sample's neighbours. */
+const RING = [-1, 0, 1]
+  .flatMap(south => [-1, 0, 1].map(east => [east, south]))
+  .filter(([east, south]) => east !== 0 || south !== 0);
 
 /** Turns impossible heights, and lone or paired spikes and pits, into voids. */
 export function voidSpikes(
@@ -12,9 +17,7 @@ export function voidSpikes(
   cellM: number,
 ): void {
   const limitM = SPIKE_BASE_M + SPIKE_PER_CELL * cellM;
-  const ring = [-1, 1, -columns, columns].concat(
-    [-1, 1].flatMap(side => [side - columns, side + columns]),
-  );
+  const ring = RING.map(([east, south]) => east + south * columns);
   const spikes: number[] = [];
   for (let at = 0; at < heightsM.length; at++) {
     const heightM = heightsM[at];
@@ -27,7 +30,7 @@ export function voidSpikes(
     let below = 0;
     let level = 0;
     for (let i = 0; i < ring.length && level < 2; i++) {
-      const beside = column + (i < 2 ? ring[i] : i < 4 ? 0 : i < 6 ? -1 : 1);
+      const beside = column + RING[i][0];
       if (beside < 0 || beside >= columns) continue;
       const riseM = heightM - heightsM[at + ring[i]];
       if (riseM > limitM) above++;

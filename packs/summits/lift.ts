@@ -1,17 +1,18 @@
-import type { GeoPoint } from '../../src/lib/geodesy/earth';
+import type { GeoPoint, LatLon } from '../../src/lib/geodesy/earth';
 import { clamp, lerp, smoothstep } from '../../src/lib/maths';
 import { cellSizeM } from '../../src/lib/pack/heightTile';
-import type { Layer, Mosaic } from '../elevation/mosaic';
+import type { Mosaic } from '../elevation/mosaic';
 import { Lattice } from '../lattice';
+import type { Patch } from '../patch';
+import type { Detail } from './survey';
 
 /** What must be added to the ground around a summit to bring it to its height. */
 export interface Lift {
   summit: GeoPoint;
   radiusM: number;
-  /** Centred on the summit's node, at its source's finest zoom. */
-  z: number;
-  reach: number;
-  risesM: Int16Array;
+  /** The summit's node at its source's finest zoom. */
+  top: LatLon;
+  risesM: Patch;
 }
 
 const RADIUS_PER_MISSING_M = 6;
@@ -24,6 +25,10 @@ const MIN_FALL = 0.3;
 /** The share of a lift that follows the ridges rather than the distance below the top. */
 const RIDGE_SHARE = 0.6;
 
+function pairM(heightsM: Float32Array, node: number, step: number): number {
+  return (heightsM[node - step] + heightsM[node + step]) / 2;
+}
+
 /** How far a node bulges over the ground `span` nodes to either side, across the ridge it is on. */
 function bulgeM(
   heightsM: Float32Array,
@@ -32,15 +37,13 @@ function bulgeM(
   span: number,
 ): number {
   const slant = Math.max(1, Math.round(span * Math.SQRT1_2));
-  const over = (step: number): number =>
-    heightsM[node] - (heightsM[node - step] + heightsM[node + step]) / 2;
-  return Math.max(
-    0,
-    over(span),
-    over(span * size),
-    over(slant * (size - 1)),
-    over(slant * (size + 1)),
+  const lowestPairM = Math.min(
+    pairM(heightsM, node, span),
+    pairM(heightsM, node, span * size),
+    pairM(heightsM, node, slant * (size - 1)),
+    pairM(heightsM, node, slant * (size + 1)),
   );
+  return Math.max(0, heightsM[node] - lowestPairM);
 }
 
 /**
@@ -59,7 +62,7 @@ function unrounded(belowM: number, missingM: number): number {
 export async function planLift(
   summit: GeoPoint,
   mosaic: Mosaic,
-  { cellM, finestZoom: z }: Layer,
+  { cellM, finestZoom: z }: Detail,
 ): Promise<Lift> {
   const nodeM = cellSizeM(z, summit.lat);
   const [groundM] = (await mosaic.sample(Lattice.around(summit, z, 0)))
@@ -71,7 +74,7 @@ export async function planLift(
   );
   const reach = Math.ceil(radiusM / nodeM);
   const span = Math.max(1, Math.round(Math.max(cellM, missingM) / nodeM));
-  const lattice = Lattice.around(summit, z, reach + span + 1);
+  const lattice = Lattice.around(summit, z, reach + span);
   const { heightsM } = await mosaic.sample(lattice);
   const centre = heightsM.length >> 1;
   const topBulgeM = Math.max(
@@ -88,24 +91,18 @@ export async function planLift(
     );
     const ridge = bulgeM(heightsM, lattice.size, node, span) / topBulgeM;
     const share = lerp(
-      unrounded(belowM, missingM),
-      Math.min(1, ridge),
+      unrounded(belowM, missingM) * fade,
+      Math.min(1, ridge) ** 2 * (1 - rangeM / radiusM),
       RIDGE_SHARE,
     );
     const roomM = summit.eleM - MIN_FALL * rangeM - heightsM[node];
-    return clamp(missingM * share * fade, 0, Math.max(0, roomM));
+    return clamp(missingM * share, 0, Math.max(0, roomM));
   }
 
-  const side = 2 * reach + 1;
-  const risesM = new Int16Array(side * side);
-  lattice.forNodesWithin(
-    lattice.positionOf(centre),
-    radiusM,
-    (node, rangeM) => {
-      const row = Math.floor(node / lattice.size) - span - 1;
-      const column = (node % lattice.size) - span - 1;
-      risesM[row * side + column] = Math.round(riseM(node, rangeM));
-    },
-  );
-  return { summit, radiusM, z, reach, risesM };
+  const top = lattice.positionOf(centre);
+  const values = new Int16Array(heightsM.length);
+  lattice.forNodesWithin(top, radiusM, (node, rangeM) => {
+    values[node] = Math.round(riseM(node, rangeM));
+  });
+  return { summit, radiusM, top, risesM: { lattice, values } };
 }

@@ -1,12 +1,13 @@
-import type { LatLon } from '../../src/lib/geodesy/earth';
+import type { GeoPoint, LatLon } from '../../src/lib/geodesy/earth';
 import { cellSizeM } from '../../src/lib/pack/heightTile';
-import type { Layer, Mosaic } from '../elevation/mosaic';
+import type { Mosaic } from '../elevation/mosaic';
 import { M_PER_FOOT } from '../features/elevationTag';
 import { Lattice } from '../lattice';
 
-/** What the terrain makes of a summit's stated position and height. */
-export interface Verdict extends LatLon {
-  eleM: number;
+/** How fine the terrain is at a summit. */
+export interface Detail {
+  cellM: number;
+  finestZoom: number;
 }
 
 /** How far the top in the data may lie from the real one, and how far a summit may be moved. */
@@ -14,11 +15,11 @@ const nearM = (cellM: number): number => 60 + cellM;
 const farM = (cellM: number): number => 300 + cellM;
 
 /** Trees, and a slope seen through coarse cells, put the data above the ground. */
-const maxExcessM = (cellM: number): number => 25 + 0.35 * cellM;
+const maxExcessM = (cellM: number): number => 25 + 0.6 * cellM;
 
 /** Data misses more of a steep summit than of a gentle one, and more in coarse cells. */
 function maxMissingM(cellM: number, reliefM: number): number {
-  return Math.min(240 + 0.7 * cellM, 40 + 0.15 * cellM + 0.8 * reliefM);
+  return Math.min(220 + 0.9 * cellM, 20 + 0.6 * cellM + reliefM);
 }
 
 interface Surroundings {
@@ -49,19 +50,19 @@ function surroundings(
 
 /**
  * Keeps a summit's position and height where the terrain bears them out. Failing that it tries the
- * height as feet, then a top nearby, then the terrain's height. Null: there is no such summit here.
+ * height as feet, then a top nearby, then the terrain's height. Null: it cannot be placed here.
  */
 export async function surveySummit(
   position: LatLon,
   statedM: number | null,
   mosaic: Mosaic,
-  { cellM, finestZoom }: Layer,
-): Promise<Verdict | null> {
+  { cellM, finestZoom }: Detail,
+): Promise<GeoPoint | null> {
   const { lat, lon } = position;
   const nodeM = cellSizeM(finestZoom, lat);
   const reach = Math.ceil(farM(cellM) / nodeM);
   const lattice = Lattice.around(position, finestZoom, reach);
-  const { heightsM, seaShare } = await mosaic.sample(lattice);
+  const { heightsM, seaShare, roughShare } = await mosaic.sample(lattice);
   const centre = heightsM.length >> 1;
   const groundM = heightsM[centre];
   const near = surroundings(lattice, heightsM, position, nearM(cellM));
@@ -74,10 +75,12 @@ export async function surveySummit(
   const hasTopNearby = far.topRangeM < farM(cellM) - nodeM;
   for (const eleM of candidatesM) {
     if (fits(eleM, groundM)) return { lat, lon, eleM };
+    // Where the sources fade into the world relief, the terrain can contradict nothing.
+    if (roughShare[centre] > 0) return null;
     if (fits(eleM, near.topM) && eleM > groundM) {
       return { ...lattice.positionOf(near.top), eleM };
     }
-    if (fits(eleM, far.topM) && hasTopNearby) {
+    if (fits(eleM, far.topM) && (hasTopNearby || eleM > far.topM)) {
       return { ...lattice.positionOf(far.top), eleM };
     }
   }

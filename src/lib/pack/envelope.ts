@@ -40,9 +40,15 @@ function checkLength(format: ChunkFormat, length: number): void {
   }
 }
 
-export function seal(format: ChunkFormat, content: Uint8Array): Uint8Array {
+export type Deflate = (content: Uint8Array) => Uint8Array;
+
+export function seal(
+  format: ChunkFormat,
+  content: Uint8Array,
+  deflate: Deflate = deflateSync,
+): Uint8Array {
   checkLength(format, content.length);
-  const deflated = deflateSync(content);
+  const deflated = deflate(content);
   const bytes = new Uint8Array(CONTENT_AT + deflated.length);
   bytes.set([format.tag, format.version]);
   bytes.set(deflated, CONTENT_AT);

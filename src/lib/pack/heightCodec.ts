@@ -1,4 +1,11 @@
-import { damaged, seal, unseal, viewOf, type ChunkFormat } from './envelope';
+import {
+  damaged,
+  seal,
+  unseal,
+  viewOf,
+  type ChunkFormat,
+  type Deflate,
+} from './envelope';
 import {
   fitWeights,
   restoreHeights,
@@ -31,7 +38,10 @@ function smallResiduals(content: Uint8Array): Int8Array {
   );
 }
 
-export function encodeHeightTile({ heightsM, cover }: HeightTile): Uint8Array {
+export function encodeHeightTile(
+  { heightsM, cover }: HeightTile,
+  deflate?: Deflate,
+): Uint8Array {
   if (heightsM.length !== NODES || cover.length !== NODES) {
     throw new Error(
       `A height tile has ${NODES} nodes, not ${heightsM.length} heights and ${cover.length} covers`,
@@ -54,7 +64,7 @@ export function encodeHeightTile({ heightsM, cover }: HeightTile): Uint8Array {
     }
   }
   content.set(cover, COVER_AT);
-  return seal(FORMAT, content.subarray(0, end));
+  return seal(FORMAT, content.subarray(0, end), deflate);
 }
 
 export function decodeHeightTile(bytes: Uint8Array): HeightTile {

@@ -10,8 +10,8 @@ export const WEIGHT_COUNT = NEIGHBOURS.length;
 
 const WEIGHT_BITS = 8;
 const MAX_WEIGHT = 4 << WEIGHT_BITS;
-const FIT_STRIDE = 5;
-const FIT_SWEEPS = 300;
+const FIT_STRIDE = 4;
+const FIT_SWEEPS = 200;
 
 /** A node's height as guessed from earlier ones, where it lacks some neighbours. */
 function predictAtEdge(heights: Int16Array, at: number): number {
@@ -79,7 +79,7 @@ export function fitWeights(heights: Int16Array): number[] {
   // Normal equations, each row ending in its right-hand side.
   const normal = NEIGHBOURS.map(() => new Float64Array(count + 1));
   const rises = new Float64Array(count + 1);
-  for (let row = 2; row < ROW; row++) {
+  for (let row = 2; row < ROW; row += FIT_STRIDE) {
     for (let column = 2; column < ROW - 1; column += FIT_STRIDE) {
       const at = row * ROW + column;
       for (let i = 0; i < count; i++) {
