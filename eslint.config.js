@@ -44,7 +44,9 @@ module.exports = [
   },
   {
     files: ['**/*.{js,mjs}'],
-    languageOptions: { globals: { __dirname: 'readonly' } },
+    languageOptions: {
+      globals: { __dirname: 'readonly', __filename: 'readonly' },
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],

@@ -22,6 +22,7 @@ export interface OpeningView {
 
 const MATTERHORN = { lat: 45.9764, lon: 7.6586 };
 const BEST_DISTANCE_M = 8000;
+const FOV_DEG = 45;
 const SUMMITS_TRIED = 5;
 const NEIGHBOURS_TRIED = 6;
 
@@ -47,14 +48,14 @@ function viewpointsFor(summit: Place, peaks: Place[]): LatLon[] {
   return [...neighbours, ...rings];
 }
 
-/** Of the viewpoints that see the summit, the one from which it stands out most. */
+/** Of the viewpoints that see the summit, the one with the deepest valley before it. */
 async function bestViewOf(
   summit: Place,
   candidates: LatLon[],
   packDir: string,
 ): Promise<ViewLink | null> {
   const landscape = landscapeOf(areaAround(packDir, summit));
-  let best: { link: ViewLink; score: number } | null = null;
+  let best: { link: ViewLink; depthM: number } | null = null;
   for (const candidate of candidates) {
     const lat = Number(candidate.lat.toFixed(5));
     const lon = Number(candidate.lon.toFixed(5));
@@ -63,13 +64,17 @@ async function bestViewOf(
     const outlook = await survey(landscape, eye, {
       wedge: { headingDeg: heading, halfWidthDeg: 1 },
     });
-    const sight = outlook?.sights.find(({ place }) => place.id === summit.id);
-    // A high eye has the foreground below it, and so a deep view.
-    const score = sight
-      ? sight.sharpness + eye.eleM / sight.anchor.eleM
-      : -Infinity;
-    if (score > (best?.score ?? -Infinity)) {
-      best = { link: { lat, lon, heading, time: morningAt(summit) }, score };
+    if (!outlook?.sights.some(({ place }) => place.id === summit.id)) continue;
+    let depthM = 0;
+    for (const share of [0.1, 0.3, 0.5]) {
+      const between = destination(eye, heading, share * distanceM(eye, summit));
+      depthM += eye.eleM - (await landscape.stand(standingAt(between))).groundM;
+    }
+    if (!best || depthM > best.depthM) {
+      best = {
+        link: { lat, lon, heading, fov: FOV_DEG, time: morningAt(summit) },
+        depthM,
+      };
     }
   }
   return best?.link ?? null;
