@@ -97,6 +97,7 @@ export class Panorama {
         this.look.reducedMotion = message.display.reducedMotion;
         this.traveller.reducedMotion = message.display.reducedMotion;
         this.labels.setDisplay(message.display);
+        this.reporter.expectAnswer();
         return this.redraw();
       case 'user':
         this.markUser(message.position);
