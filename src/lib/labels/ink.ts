@@ -15,8 +15,8 @@ export interface Backdrop {
 const DARK_INK_FROM = 0.225;
 const WHITE_INK_UP_TO = 0.175;
 const INK_HYSTERESIS = 0.04;
-/** The veil behind each ink is the other ink, here as an sRGB grey. */
-const VEIL_GREY: Record<Ink, number> = { dark: 1, white: 0.1 };
+/** The veil behind each ink is white or deep blue, here as an sRGB grey. */
+const VEIL_GREY: Record<Ink, number> = { dark: 1, white: 0.13 };
 /** Below this elevation the day sky is everywhere too bright for white ink. */
 const TWILIGHT_UP_TO_DEG = 20;
 

@@ -68,8 +68,11 @@ export class Labeller {
       this.captions = new Captions(settings, this.measure);
       this.chart = null;
     }
+    // A control that merely changes its size is dodged without a new plan.
+    if (settings.keepClear.length !== this.settings.keepClear.length) {
+      this.replan = 'afresh';
+    }
     this.settings = settings;
-    this.shown = null;
   }
 
   setOutlook(outlook: Outlook): void {

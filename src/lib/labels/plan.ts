@@ -1,13 +1,16 @@
-import { wrap180, wrap360 } from '../geodesy/earth';
+import { wrap180 } from '../geodesy/earth';
 import type { Caption, Captions } from './caption';
 import { bearingsInViewDeg, type Chart } from './chart';
+import { claimSeat } from './claim';
 import type { Pose, Poser } from './pose';
-import { takeSeat, type Seat } from './seating';
+import { Ring } from './ring';
+import { Seat } from './seating';
 import {
   acrossPt,
   dotsApartPt,
-  MAX_DOTS_APART_PT,
   leadersApartPt,
+  MAX_DOTS_APART_PT,
+  MAX_GAP_PT,
   spacingOf,
   spotOf,
   type Spot,
@@ -26,21 +29,22 @@ export interface PlannedLabel {
 
 export interface PlanRequest {
   subjects: Subject[];
-  poser: Poser;
   chart: Chart;
+  poser: Poser;
   captions: Captions;
   earlier: PlannedLabel[];
   /** Mid-journey or mid-tilt: keeping the earlier labels counts for more than the best choice. */
   calm: boolean;
 }
 
-interface Entry extends PlannedLabel, Seat {
+interface Entry {
   spot: Spot;
+  caption: Caption;
+  seat: Seat;
   /** No pose reaches further sideways from the dot. */
   widthPt: number;
 }
 
-/** A stretch of bearings, so that neighbours are found without a search. */
 interface Sector {
   subjects: Subject[];
   /** Its labels are chosen for good. */
@@ -55,40 +59,13 @@ interface Sector {
 /** What having had a label adds to the rank in a calm plan. */
 const INCUMBENT_BONUS = 2;
 const MAJOR_BONUS = 2.5;
-/** A major summit's label stays near it: it rises no more than this for others. */
-const MAJOR_RISE_PT = 65;
 const SECTOR_PT = 96;
-/** Settled beyond what is asked for, so that a turn plans in few, small batches. */
-const AHEAD_PT = SECTOR_PT;
+/** Settled beyond what is on screen, so that a turn plans in few, small batches. */
+const AHEAD_PT = SECTOR_PT / 2;
 /** Planned on trial beyond that, so that the best summits there still find room later. */
-const TRIAL_PT = 1.5 * SECTOR_PT;
-const WIDEST_GAP_PT = 40;
-/** How many labels may be asked to move for a newcomer; it falls as a sector fills up. */
-const FULL_EFFORT = 16;
-const CALM_EFFORT = 3;
+const TRIAL_PT = SECTOR_PT;
 /** After this many refusals a sector's sky, or its ground, counts as full. */
-const MAX_REFUSALS = 5;
-
-/** Those in the sky if `like` is, else those on plates. */
-function posesLike(poses: Pose[], like: Pose): Pose[] {
-  return poses.filter(pose => !pose.sky === !like.sky);
-}
-
-/** Where a label may be pushed: never from the sky onto a plate, nor off the screen. */
-function movesOf({ subject, pose, poses }: Entry, suitable: Pose[]): Pose[] {
-  const moves = posesLike(suitable.includes(pose) ? suitable : poses, pose);
-  const highestPt = Math.min(pose.box.y, moves[0].box.y - MAJOR_RISE_PT);
-  return subject.role === 'major'
-    ? moves.filter(({ box }) => box.y >= highestPt)
-    : moves;
-}
-
-/** The poses, those nearest to the earlier one first. */
-function nearestFirst(poses: Pose[], earlier: Pose): Pose[] {
-  const movePt = ({ box }: Pose): number =>
-    Math.abs(box.x - earlier.box.x) + Math.abs(box.y - earlier.box.y);
-  return [...poses].sort((a, b) => movePt(a) - movePt(b));
-}
+const MAX_REFUSALS = 7;
 
 /** Badges go first: summits can push them down, but a plate must find another place. */
 function byTurn(a: Subject, b: Subject): number {
@@ -98,20 +75,20 @@ function byTurn(a: Subject, b: Subject): number {
 }
 
 /** Lets labels that were pushed about come back as far as there is room, the lowest first. */
-function tidy(entries: Entry[]): void {
-  for (const entry of entries.sort((a, b) => b.pose.box.y - a.pose.box.y)) {
-    takeSeat(entry, entry.moves, 0);
+function tidy(seats: Seat[]): void {
+  for (const seat of seats.sort((a, b) => b.pose.box.y - a.pose.box.y)) {
+    seat.take(seat.moves, 0);
   }
 }
 
 /** Takes back a trial. */
 function withdraw(sector: Sector): void {
-  for (const entry of sector.entries) {
-    for (const { other } of entry.links) {
-      other.links = other.links.filter(link => link.other !== entry);
-    }
-  }
+  sector.entries.forEach(({ seat }) => seat.leave());
   Object.assign(sector, { entries: [], refused: [], skyRefusals: 0 });
+}
+
+function seatsIn(sectors: Sector[]): Seat[] {
+  return sectors.flatMap(({ entries }) => entries.map(({ seat }) => seat));
 }
 
 /**
@@ -119,17 +96,17 @@ function withdraw(sector: Sector): void {
  * stretch is worked out when it first comes near the screen, and then stays.
  */
 export class Plan {
-  /** Best first. */
-  private entries: Entry[] = [];
-  private readonly sectors: Sector[];
+  /** All chosen so far, best first. */
+  labels: PlannedLabel[] = [];
+  private readonly ring: Ring<Sector>;
   private readonly earlier: Map<string, PlannedLabel>;
   private widestPt = 0;
 
   constructor(private readonly request: PlanRequest) {
     const { chart, earlier, subjects } = request;
     this.earlier = new Map(earlier.map(label => [label.subject.id, label]));
-    this.sectors = Array.from(
-      { length: Math.ceil((360 * chart.ptPerDeg) / SECTOR_PT) },
+    this.ring = new Ring<Sector>(
+      Math.ceil((360 * chart.ptPerDeg) / SECTOR_PT),
       () => ({
         subjects: [],
         settled: false,
@@ -139,44 +116,50 @@ export class Plan {
       }),
     );
     for (const subject of subjects) {
-      this.sectorOf(subject).subjects.push(this.favoured(subject));
+      this.ring
+        .at(subject.direction.bearingDeg)
+        .subjects.push(this.favoured(subject));
     }
-  }
-
-  /** All labels chosen so far, best first. */
-  get labels(): PlannedLabel[] {
-    return this.entries;
   }
 
   /** Makes sure of the labels for all bearings on screen, leaving those already there alone. */
   cover(stage: Stage): void {
-    const bearingDeg = stage.camera.headingDeg;
+    const { chart, calm } = this.request;
     const reachDeg = bearingsInViewDeg(stage.camera);
     const within = (marginPt: number): Sector[] =>
-      this.sectorsAround(
-        bearingDeg,
-        reachDeg + marginPt / this.request.chart.ptPerDeg,
+      this.ring.around(
+        stage.camera.headingDeg,
+        reachDeg + marginPt / chart.ptPerDeg,
       );
     const inView = within(0);
     if (inView.every(({ settled }) => settled)) {
       return;
     }
     const open = within(AHEAD_PT + TRIAL_PT).filter(({ settled }) => !settled);
-    const fixed = inView.flatMap(({ entries }) => entries);
-    fixed.forEach(entry => (entry.pinned = true));
+    const fixed = seatsIn(inView);
+    fixed.forEach(seat => (seat.pinned = true));
     for (const subject of open
       .flatMap(({ subjects }) => subjects)
       .sort(byTurn)) {
-      this.offer(subject, stage);
+      this.offer(
+        this.isMajor(subject) ? { ...subject, role: 'major' } : subject,
+        stage,
+      );
     }
-    if (!this.request.calm) {
-      tidy(open.flatMap(({ entries }) => entries));
+    if (!calm) {
+      tidy(seatsIn(open));
     }
-    fixed.forEach(entry => (entry.pinned = false));
+    fixed.forEach(seat => (seat.pinned = false));
     within(AHEAD_PT).forEach(sector => (sector.settled = true));
     open.filter(({ settled }) => !settled).forEach(withdraw);
-    this.entries = this.sectors
+    this.labels = this.ring.all
       .flatMap(({ entries }) => entries)
+      .map(({ spot: { subject }, caption, seat: { pose, poses } }) => ({
+        subject,
+        caption,
+        pose,
+        poses,
+      }))
       .sort((a, b) => byRank(a.subject, b.subject));
   }
 
@@ -192,110 +175,60 @@ export class Plan {
   private isMajor(subject: Subject): boolean {
     const { bearingDeg } = subject.direction;
     const { halfWidthDeg } = this.request.chart;
-    const outranks = (other: Subject): boolean =>
-      other.rank > subject.rank &&
-      isSummit(other) &&
-      Math.abs(wrap180(other.direction.bearingDeg - bearingDeg)) < halfWidthDeg;
+    const holdsBetter = ({ subjects }: Sector): boolean =>
+      subjects.some(
+        other =>
+          other.rank > subject.rank &&
+          isSummit(other) &&
+          Math.abs(wrap180(other.direction.bearingDeg - bearingDeg)) <
+            halfWidthDeg,
+      );
     return (
       isSummit(subject) &&
-      !this.sectorOf(subject).subjects.some(outranks) &&
-      !this.sectorsAround(bearingDeg, halfWidthDeg).some(({ subjects }) =>
-        subjects.some(outranks),
-      )
+      !holdsBetter(this.ring.at(bearingDeg)) &&
+      !this.ring.around(bearingDeg, halfWidthDeg).some(holdsBetter)
     );
   }
 
-  private offer(offered: Subject, stage: Stage): void {
-    const { chart, calm } = this.request;
-    const subject: Subject = this.isMajor(offered)
-      ? { ...offered, role: 'major' }
-      : offered;
+  private offer(subject: Subject, stage: Stage): void {
+    const { chart, calm, poser } = this.request;
     const earlier = this.earlier.get(subject.id)?.pose;
-    const spot = spotOf(subject, chart, calm && earlier !== undefined);
-    const home = this.sectorOf(subject);
-    const where = this.request.poser.homeOf(subject);
-    const needsSky = where === 'sky';
+    const sector = this.ring.at(subject.direction.bearingDeg);
+    const home = poser.homeOf(subject);
+    const needsSky = home === 'sky';
     const refusals = needsSky
-      ? home.skyRefusals
-      : home.refused.length - home.skyRefusals;
-    if (
-      subject.role === 'summit' &&
-      !chart.telescope &&
-      (where === 'nowhere' ||
+      ? sector.skyRefusals
+      : sector.refused.length - sector.skyRefusals;
+    const insistent =
+      chart.telescope || subject.role === 'major' || subject.role === 'user';
+    const spot = spotOf(subject, chart, calm && earlier !== undefined);
+    const hopeless =
+      !insistent &&
+      isSummit(subject) &&
+      (home === 'nowhere' ||
         (refusals >= MAX_REFUSALS && !spot.incumbent) ||
-        this.isCrowdedOut(spot, needsSky))
-    ) {
-      return;
-    }
-    const entry = this.entryAt(spot);
+        this.isCrowdedOut(spot, needsSky));
+    const entry = hopeless ? null : this.entryAt(spot);
     if (!entry) {
       return;
     }
-    const poses = stage.suitablePoses(subject, entry.poses);
-    const seated =
-      calm && earlier
-        ? takeSeat(entry, nearestFirst(entry.poses, earlier), FULL_EFFORT)
-        : this.seat(entry, poses, earlier, refusals) ||
-          (poses.length < entry.poses.length &&
-            takeSeat(entry, entry.poses, 0));
-    if (seated) {
-      entry.moves = movesOf(entry, poses);
-      home.entries.push(entry);
+    const suitable = stage.suitablePoses(subject, entry.seat.poses);
+    if (
+      claimSeat(entry.seat, {
+        subject,
+        suitable,
+        earlier,
+        calm,
+        insistent,
+        refusals,
+      })
+    ) {
+      sector.entries.push(entry);
       this.widestPt = Math.max(this.widestPt, entry.widthPt);
-    } else {
-      entry.links.forEach(({ other }) => other.links.pop());
-      if (isSummit(subject)) {
-        home.refused.push(spot);
-        home.skyRefusals += Number(needsSky);
-      }
+    } else if (isSummit(subject)) {
+      sector.refused.push(spot);
+      sector.skyRefusals += Number(needsSky);
     }
-  }
-
-  private entryAt(spot: Spot): Entry | null {
-    const { subject } = spot;
-    const caption = this.request.captions.of(subject);
-    const poses = this.request.poser.posesOf(subject, caption);
-    if (poses.length === 0) {
-      return null;
-    }
-    const entry: Entry = {
-      subject,
-      caption,
-      pose: poses[0],
-      poses,
-      moves: poses,
-      spot,
-      widthPt: Math.max(poses[0].box.width, poses[poses.length - 1].box.width),
-      links: [],
-      pinned: false,
-    };
-    this.link(entry);
-    return entry;
-  }
-
-  private seat(
-    entry: Entry,
-    poses: Pose[],
-    earlier: Pose | undefined,
-    refusals: number,
-  ): boolean {
-    const { calm, chart } = this.request;
-    const preferred = posesLike(poses, poses[0]);
-    const sameSide = preferred.filter(({ form }) => form === earlier?.form);
-    const insistent =
-      chart.telescope ||
-      entry.subject.role === 'major' ||
-      entry.subject.role === 'user';
-    const effort = calm ? CALM_EFFORT : FULL_EFFORT / (1 + refusals);
-    return (
-      takeSeat(entry, sameSide, 0) ||
-      takeSeat(entry, preferred, insistent || poses[0].sky ? effort : 0) ||
-      takeSeat(
-        entry,
-        poses.filter(pose => !preferred.includes(pose)),
-        insistent ? effort : 0,
-      )
-    );
   }
 
   /**
@@ -306,67 +239,51 @@ export class Plan {
     const touches = (other: Spot): boolean =>
       Math.hypot(acrossPt(spot, other), other.yPt - spot.yPt) <
       dotsApartPt(other, spot);
+    const sharesLeader = ({ spot: other, seat }: Entry): boolean =>
+      needsSky &&
+      seat.pose.sky !== null &&
+      Math.abs(acrossPt(spot, other)) < leadersApartPt(spot, other);
     return this.sectorsNear(spot, MAX_DOTS_APART_PT).some(
       ({ entries, refused }) =>
-        refused.some(touches) ||
         entries.some(
           other =>
-            isSummit(other.subject) &&
-            (touches(other.spot) ||
-              (needsSky &&
-                other.pose.sky !== null &&
-                Math.abs(acrossPt(spot, other.spot)) <
-                  leadersApartPt(spot, other.spot))),
-        ),
+            isSummit(other.spot.subject) &&
+            (sharesLeader(other) || touches(other.spot)),
+        ) || refused.some(touches),
     );
   }
 
-  private link(entry: Entry): void {
-    const { spot, widthPt } = entry;
-    const reachPt = widthPt + WIDEST_GAP_PT;
-    for (const sector of this.sectorsNear(spot, reachPt + this.widestPt)) {
-      for (const other of sector.entries) {
+  /** Measures a label and introduces it to its neighbours. Null if it has no pose at all. */
+  private entryAt(spot: Spot): Entry | null {
+    const { captions, poser, chart } = this.request;
+    const caption = captions.of(spot.subject);
+    const poses = poser.posesOf(spot.subject, caption);
+    if (poses.length === 0) {
+      return null;
+    }
+    const seat = new Seat(poses);
+    const widthPt = Math.max(
+      poses[0].box.width,
+      poses[poses.length - 1].box.width,
+    );
+    const reachPt = widthPt + MAX_GAP_PT;
+    for (const { entries } of this.sectorsNear(spot, reachPt + this.widestPt)) {
+      for (const other of entries) {
         const dx = acrossPt(spot, other.spot);
         if (Math.abs(dx) < reachPt + other.widthPt) {
-          const dy = other.spot.yPt - spot.yPt;
-          const spacing = spacingOf(
-            spot,
-            other.spot,
-            (widthPt + other.widthPt) / 2,
-            this.request.chart,
-          );
-          entry.links.push({ other, dx, dy, spacing });
-          other.links.push({ other: entry, dx: -dx, dy: -dy, spacing });
+          const meanWidthPt = (widthPt + other.widthPt) / 2;
+          const spacing = spacingOf(spot, other.spot, meanWidthPt, chart);
+          seat.link(other.seat, dx, other.spot.yPt - spot.yPt, spacing);
         }
       }
     }
-  }
-
-  private sectorOf({ direction }: Subject): Sector {
-    const count = this.sectors.length;
-    return this.sectors[
-      Math.floor((direction.bearingDeg * count) / 360) % count
-    ];
+    return { spot, caption, seat, widthPt };
   }
 
   private sectorsNear(spot: Spot, reachPt: number): Sector[] {
-    return this.sectorsAround(
+    return this.ring.around(
       spot.subject.direction.bearingDeg,
       reachPt / spot.acrossPtPerDeg,
     );
-  }
-
-  private sectorsAround(bearingDeg: number, reachDeg: number): Sector[] {
-    const count = this.sectors.length;
-    const middle = (wrap360(bearingDeg) * count) / 360;
-    const reach = (reachDeg * count) / 360;
-    if (2 * reach + 1 >= count) {
-      return this.sectors;
-    }
-    const around: Sector[] = [];
-    for (let at = Math.floor(middle - reach); at <= middle + reach; at++) {
-      around.push(this.sectors[(at + count) % count]);
-    }
-    return around;
   }
 }

@@ -24,15 +24,15 @@ export const PLATE_WORD_GAP_PT = 5;
 /** Text in the sky stays this far above its dot and the skyline. */
 export const SKY_GAP_PT = 7;
 
+/** Six rows of three forms, with the plates, stay within the 31 poses of a `PoseSet`. */
 const MAX_LEADER_PT = 185;
-const MAX_TELESCOPE_LEADER_PT = 320;
 /** A summit this far below the skyline is named where it stands. */
 const FOREGROUND_PT = 64;
 /** Nearer the skyline than this, a plate would hide the range that is being named. */
-const PLATE_DEPTH_PT = 22;
+const PLATE_DEPTH_PT = 16;
 /** Leaders of plates, best first; a negative one hangs its plate below the dot. */
 const PLATE_LEADERS_PT = [9, -9];
-const MORE_PLATE_LEADERS_PT = [9, -9, -38, 38, -67, -96];
+const MORE_PLATE_LEADERS_PT = [9, -9, -38, -67];
 const BADGE_STEP_PT = 8;
 const BADGE_STEPS = 24;
 
@@ -118,22 +118,18 @@ export class Poser {
     return Math.max(0, crest.elevationDeg - elevationDeg) * this.chart.ptPerDeg;
   }
 
-  private skyPoses({ direction }: Subject, caption: Caption): Pose[] {
-    const { ptPerDeg, rowPt, topRow, telescope } = this.chart;
-    const { bearingDeg, elevationDeg } = direction;
+  private skyPoses(subject: Subject, caption: Caption): Pose[] {
+    const { ptPerDeg, rowPt, topRow } = this.chart;
+    const { bearingDeg, elevationDeg } = subject.direction;
     const width =
       LEADER_TO_TEXT_PT +
       Math.max(caption.name.widthPt, caption.height?.widthPt ?? 0);
     const height = caption.name.heightPt + (caption.height?.heightPt ?? 0);
     const dotPt = elevationDeg * ptPerDeg;
-    const reachPt = telescope ? MAX_TELESCOPE_LEADER_PT : MAX_LEADER_PT;
-    const lastRow = Math.min(topRow, (dotPt + reachPt - height) / rowPt);
-    const glowRow = Math.round((this.glowTopDeg * ptPerDeg) / rowPt);
-    // Where the glow fills the screen, labels stay low and the ink turns dark instead.
-    const darkRow =
-      glowRow > lastRow
-        ? -Infinity
-        : Math.min(glowRow, Math.floor(lastRow) - 2);
+    const lastRow = Math.min(topRow, (dotPt + MAX_LEADER_PT - height) / rowPt);
+    const darkRow = this.lowestDarkRow(
+      dotPt + this.depthPt(subject) + MAX_LEADER_PT - height,
+    );
     const poses: Pose[] = [];
     for (const form of ['right', 'left', 'centre'] as const) {
       const x = { right: 0, left: -width, centre: -width / 2 }[form];
@@ -164,6 +160,14 @@ export class Poser {
         Number(a.form === 'centre') - Number(b.form === 'centre') ||
         b.box.y - a.box.y,
     );
+  }
+
+  /** Three rows are always left. Where the glow fills them all, the ink turns dark instead. */
+  private lowestDarkRow(highestPt: number): number {
+    const { ptPerDeg, rowPt, topRow } = this.chart;
+    const lastRow = Math.min(topRow, Math.floor(highestPt / rowPt));
+    const glowRow = Math.round((this.glowTopDeg * ptPerDeg) / rowPt);
+    return glowRow > lastRow ? -Infinity : Math.min(glowRow, lastRow - 2);
   }
 
   private platePoses(subject: Subject, caption: Caption): Pose[] {

@@ -24,11 +24,15 @@ export interface Spacing {
 }
 
 export const MAX_DOTS_APART_PT = 48;
-const MIN_DOTS_APART_PT = 11;
-const DOTS_APART_PT_PER_RANK = 4.5;
+const MIN_DOTS_APART_PT = 9;
+const DOTS_APART_PT_PER_RANK = 9;
+/** Summits this close in rank count as equals. */
+const EVEN_LEAD = 4;
 const LEADERS_APART_PT = 8;
 /** Plates are heavy, so they keep well apart. */
 const PLATES_APART_PT = { across: 36, down: 22 };
+/** No gap below is wider. */
+export const MAX_GAP_PT = PLATES_APART_PT.across + 8;
 /** Labels already shown together may come this much closer before one has to go. */
 const INCUMBENT_SHARE = 0.6;
 
@@ -63,7 +67,7 @@ export function acrossPt(from: Spot, to: Spot): number {
 export function dotsApartPt(better: Spot, lesser: Spot): number {
   const lead = better.subject.rank - lesser.subject.rank;
   const apartPt = clamp(
-    lead * DOTS_APART_PT_PER_RANK,
+    (lead - EVEN_LEAD) * DOTS_APART_PT_PER_RANK,
     MIN_DOTS_APART_PT,
     MAX_DOTS_APART_PT,
   );

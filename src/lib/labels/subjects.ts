@@ -15,7 +15,7 @@ const ROLES = {
 const LOWLAND_RANK = 13.2;
 const LOWLAND_RANK_PER_DOUBLING = 1.2;
 /** The best summits that may have a plate: so many for each point round the circle, */
-const PLATE_CANDIDATES_PER_PT = 0.08;
+const PLATE_CANDIDATES_PER_PT = 0.18;
 /** but of a small number in sight only a share, which reaches all of them at this zoom. */
 const ALL_PLATES_PT_PER_DEG = 20;
 const MIN_PLATE_CANDIDATES = 24;

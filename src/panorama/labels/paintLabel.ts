@@ -32,10 +32,11 @@ const WHITE = tint(dayPalette.background);
 const DARK = tint(dayPalette.text);
 const TURQUOISE = tint(dayPalette.primary);
 const TEAL = tint(dayPalette.accentText);
+const DUSK = tint('#141A55');
 const WATER = tint('#0B3F73', 0.74);
 
 const DAY_PLATE: PlateColours = {
-  plate: faded(WHITE, 0.86),
+  plate: faded(WHITE, 0.9),
   name: DARK,
   height: TEAL,
 };
@@ -80,6 +81,7 @@ const DOTS: Record<Role, [number, Tint][]> = {
 
 const LEADER_WIDTH_PT = 0.75;
 const VEIL_FEATHER_PT = 18;
+const PLATE_SHADOW_PT = 2;
 const BADGE_RIM_PT = 1;
 
 function boxOf({ dot, box }: ShownLabel, slidePt: number): ScreenRect {
@@ -112,7 +114,7 @@ export function paintVeil(
   const box = grown(boxOf(label, slidePt), VEIL_FEATHER_PT - 2);
   brush.pill(
     box,
-    faded(ink === 'dark' ? WHITE : DARK, opacity),
+    faded(ink === 'dark' ? WHITE : DUSK, opacity),
     VEIL_FEATHER_PT,
   );
 }
@@ -182,7 +184,14 @@ export function paintOnPlate(
   } else {
     const [top, bottom] =
       box.y < dot.y ? [box.y + box.height, dot.y] : [dot.y, box.y];
-    brush.upright(dot.x, top, bottom, 1, faded(WHITE, 0.85));
+    // The dark edging keeps white leaders and plates in sight on snow.
+    brush.upright(dot.x, top, bottom, 2, faded(DARK, 0.3));
+    brush.upright(dot.x, top, bottom, 1, WHITE);
+    brush.pill(
+      grown(box, PLATE_SHADOW_PT),
+      faded(DARK, 0.22),
+      PLATE_SHADOW_PT + 1,
+    );
     paintDot(brush, label);
     brush.pill(box, colours.plate);
   }
