@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useDownloads } from '../../context/AreasContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useOnline } from '../../hooks/useOnline';
 import { formatBytes } from '../../lib/format';
 import type { LatLon } from '../../lib/geodesy/earth';
 import { areaIdAt } from '../../lib/pack/area';
-import { space } from '../../styles/tokens';
 import { PillButton } from '../common/PillButton';
 import { BannerCard } from './BannerCard';
 import { failureText } from './failureText';
@@ -16,6 +14,11 @@ import { useAreaOffer } from './useAreaOffer';
 
 interface MissingAreaProps {
   viewer: LatLon;
+}
+
+/** Keeps a number on one line with its unit. */
+function unbroken(amount: string): string {
+  return amount.replace(' ', '\u00A0');
 }
 
 /** The banner for an area that the user has not asked for yet. */
@@ -46,10 +49,11 @@ export function MissingArea({ viewer }: MissingAreaProps): ReactElement {
     <BannerCard title={t('missing.title')} detail={t('missing.online')}>
       <PillButton
         testID="download-area"
-        style={styles.download}
         label={
           offer.kind === 'available'
-            ? t('downloadSized', { size: formatBytes(offer.bytes, language) })
+            ? t('downloadSized', {
+                size: unbroken(formatBytes(offer.bytes, language)),
+              })
             : t('download')
         }
         onPress={() => downloads.start(areaId, viewer)}
@@ -57,8 +61,3 @@ export function MissingArea({ viewer }: MissingAreaProps): ReactElement {
     </BannerCard>
   );
 }
-
-const styles = StyleSheet.create({
-  // Lets the label and the size share a line on a small phone.
-  download: { paddingHorizontal: space.s },
-});
