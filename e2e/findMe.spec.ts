@@ -55,7 +55,7 @@ test('a first start opens on the user; one tap downloads; a later start returns 
     await screen.button.click();
     await screen.expectViewAt({ lat: 35.6, lon: -81 });
     await expect(page.getByTestId('area-banner')).toContainText('missing');
-    await page.getByRole('button', { name: /^View .*area/ }).click();
+    await page.getByTestId('nearest-area').click();
     await expect(screen.status).toContainText('Return to me');
   });
 });
@@ -67,6 +67,8 @@ test('a tap asks, searches, flies to the user and follows, with a way back', asy
   const screen = locatingScreen(page);
   const receiver = await installReceiver(page);
   await app.open({ ...FLAG_POLE, heading: 40 });
+  // A slow frame would turn the start of a drag into a long press.
+  await app.settled();
 
   await test.step('not asked yet: a link does not prompt, the tap does', async () => {
     await expect(screen.status).toHaveText('Find me');
@@ -102,6 +104,7 @@ test('a tap asks, searches, flies to the user and follows, with a way back', asy
   await test.step('one tap returns; turning keeps following; an outlier is ignored', async () => {
     await screen.status.click();
     await expect(screen.status).toHaveText('You are here · ±8 m');
+    await app.settled();
     await screen.drag(-60, 0);
     await receiver.report(VALLEY, destination(VALLEY, 90, 50_000), VALLEY);
     await screen.expectViewAt(VALLEY);

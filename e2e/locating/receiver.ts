@@ -54,7 +54,7 @@ export async function installReceiver(page: Page, setting: Setting = 'allow') {
   await page.addInitScript(standIn, setting);
   return {
     set: (next: Setting) =>
-      page.evaluate(value => void (receiver.setting = value), next),
+      page.evaluate(value => (receiver.setting = value), next),
 
     counts: () =>
       page.evaluate(() => ({
