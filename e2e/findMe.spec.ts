@@ -23,7 +23,7 @@ test('a first start opens on the user; one tap downloads; a later start returns 
   await test.step('area not downloaded: rough terrain, and the banner with the size', async () => {
     await expect(screen.status).toHaveText('You are here · ±8 m');
     await expect(screen.viewpoint).toContainText(/\d m/);
-    await expect(page.getByTestId('download-area')).toContainText(/\d [kM]B/);
+    await expect(page.getByTestId('download-area')).toContainText(/\d\s[kM]B/);
   });
 
   await test.step('downloaded: on the summit, at its surveyed height, with labels', async () => {
