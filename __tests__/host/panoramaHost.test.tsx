@@ -137,7 +137,7 @@ describe('chunks', () => {
     expect(page().take()).toHaveLength(IDLE_WINDOW_CHARS / SLICE_CHARS);
     host.input.push(drag('start', 1));
     page().catchUp();
-    expect(typesOf(page().take())).toEqual(['drag', 'chunk']);
+    expect(typesOf(page().take())).toEqual(['drag', 'chunk', 'chunk']);
   });
 
   it('that a dead page asked for do not reach the next', async () => {
@@ -163,24 +163,20 @@ describe('input', () => {
   beforeEach(startPage);
 
   it('skips to the latest step while the page is behind', () => {
-    [1, 2, 3, 4].forEach(x => host.input.push(drag('move', x)));
-    expect(page().take()).toEqual([drag('move', 1)]);
+    [1, 2, 3, 4, 5, 6].forEach(x => host.input.push(drag('move', x)));
+    expect(page().take()).toEqual([1, 2, 3].map(x => drag('move', x)));
     page().catchUp();
-    expect(page().take()).toEqual([drag('move', 4)]);
+    expect(page().take()).toEqual([drag('move', 6)]);
   });
 
   it('keeps each start and end, in order', () => {
-    const gesture = [
-      drag('start', 0),
-      drag('move', 1),
-      drag('move', 2),
-      drag('end', 2),
-    ];
-    gesture.forEach(step => host.input.push(step));
+    host.input.push(drag('start', 0));
+    [1, 2, 3, 4].forEach(x => host.input.push(drag('move', x)));
+    host.input.push(drag('end', 4));
     expect(page().take()).toEqual([
       drag('start', 0),
-      drag('move', 2),
-      drag('end', 2),
+      ...[1, 2, 4].map(x => drag('move', x)),
+      drag('end', 4),
     ]);
   });
 });

@@ -28,15 +28,10 @@ jest.mock('../../src/device/chunkFiles', () => ({
     remove: async () => {},
   },
 }));
-jest.mock('../../src/device/database', () => ({}));
 jest.mock('../../src/device/nameIndexFile', () => ({
   locateNameIndex: () => new Promise(() => {}),
 }));
 jest.mock('../../src/device/position', () => ({ watchFixes: () => () => {} }));
-jest.mock('../../src/device/keepAwake', () => ({ keepAwake: () => {} }));
-jest.mock('../../src/device/orientationSensor', () => ({
-  orientationSensor: { exists: async () => true, watch: () => () => {} },
-}));
 
 const AT_GORNERGRAT = 'app:///?lat=45.9835&lon=7.7845';
 

@@ -11,6 +11,8 @@ export const SLICE_CHARS = 128 * 1024;
 export const READS_AT_ONCE = 6;
 /** What may lie between a new touch and the page: about 20 ms of its time. */
 export const IDLE_WINDOW_CHARS = 8 * SLICE_CHARS;
+/** While the user steers: well under a frame. */
+const STEERING_WINDOW_CHARS = 2 * SLICE_CHARS;
 /** Reading pauses while this much waits to be sent. */
 const READ_AHEAD_CHARS = 32 * SLICE_CHARS;
 
@@ -80,7 +82,9 @@ export class ChunkFeed {
     if (transfer !== this.transfer || !this.source) {
       return;
     }
-    const windowChars = this.input.isSteering ? 1 : IDLE_WINDOW_CHARS;
+    const windowChars = this.input.isSteering
+      ? STEERING_WINDOW_CHARS
+      : IDLE_WINDOW_CHARS;
     while (
       transfer.unconfirmedChars < windowChars &&
       transfer.slices.length > 0

@@ -4,6 +4,8 @@ import type { PageLink } from './pageLink';
 
 /** A finger that rests this long is no longer steering. */
 const STEERING_MS = 250;
+/** Android passes a script on at its next frame, so one at a time would halve the rate. */
+const STEPS_UNDER_WAY = 3;
 
 /** One step of a stream, which the next step makes worthless. */
 function isStep(input: ToPage): boolean {
@@ -47,7 +49,7 @@ export class InputQueue {
       return this.flush(input);
     }
     this.latestSteps.set(input.type, input);
-    if (this.unconfirmed === 0) {
+    if (this.unconfirmed < STEPS_UNDER_WAY) {
       this.flush();
     }
   }

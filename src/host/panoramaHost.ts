@@ -25,22 +25,23 @@ export class PanoramaHost implements PanoramaApi {
   readonly input = new InputQueue(this.link);
 
   // A new page is told these in this order.
-  readonly display = new Retained<Display>(this.link, display => ({
-    type: 'display',
-    display,
-  }));
+  readonly display = new Retained<Display>(
+    display => ({ type: 'display', display }),
+    this.link,
+    this.progress,
+  );
   /** Null is now. */
   readonly time = new Retained<number | null>(
-    this.link,
     epochMs => ({ type: 'time', epochMs }),
-    message => this.progress.change([message]),
+    this.link,
+    this.progress,
   );
   readonly chunks = new ChunkFeed(this.link, this.progress, this.input);
   readonly viewer = new Viewer(this.link, this.progress, this.events);
-  private readonly user = new Retained<LatLon | null>(this.link, position => ({
-    type: 'user',
-    position,
-  }));
+  private readonly user = new Retained<LatLon | null>(
+    position => ({ type: 'user', position }),
+    this.link,
+  );
   readonly compass = new Compass(this.link, this.input);
 
   constructor() {

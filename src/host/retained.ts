@@ -1,5 +1,6 @@
 import type { ToPage } from '../panorama/messages';
 import type { PageLink } from './pageLink';
+import type { Progress } from './progress';
 
 /**
  * A piece of state that the page draws: sent when it changes, and again to each
@@ -8,13 +9,13 @@ import type { PageLink } from './pageLink';
 export class Retained<Value> {
   private message: ToPage | null = null;
 
+  /** With `progress`, a change keeps the view busy until the page says that it is drawn. */
   constructor(
-    link: PageLink,
     private readonly toMessage: (value: Value) => ToPage,
-    private readonly send: (message: ToPage) => void = message =>
-      link.send(message),
+    private readonly link: PageLink,
+    private readonly progress?: Progress,
   ) {
-    link.on('ready', () => this.message && send(this.message));
+    link.on('ready', () => this.message && this.send(this.message));
   }
 
   set(value: Value): void {
@@ -22,6 +23,14 @@ export class Retained<Value> {
     if (JSON.stringify(message) !== JSON.stringify(this.message)) {
       this.message = message;
       this.send(message);
+    }
+  }
+
+  private send(message: ToPage): void {
+    if (this.progress) {
+      this.progress.change([message]);
+    } else {
+      this.link.send(message);
     }
   }
 }

@@ -1,7 +1,7 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useSyncExternalStore } from 'react';
 import {
   StyleSheet,
-  useColorScheme,
+  Appearance,
   type ImageStyle,
   type TextStyle,
   type ViewStyle,
@@ -18,8 +18,17 @@ const NIGHT: Theme = { palette: nightPalette, dark: true };
 
 export const ForceDarkContext = createContext(false);
 
+function onSchemeChange(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
 export function useTheme(): Theme {
-  const system = useColorScheme();
+  // The browser build's `useColorScheme` misses changes that come during a render.
+  const system = useSyncExternalStore(
+    onSchemeChange,
+    Appearance.getColorScheme,
+  );
   return useContext(ForceDarkContext) || system === 'dark' ? NIGHT : DAY;
 }
 

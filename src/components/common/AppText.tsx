@@ -51,5 +51,6 @@ const styles = StyleSheet.create({
   },
   body: { fontSize: textSize.body, lineHeight: 22 },
   label: { fontSize: textSize.label, lineHeight: 19, fontWeight: '500' },
+  note: { fontSize: textSize.label, lineHeight: 19 },
   small: { fontSize: textSize.small, lineHeight: 16 },
 });

@@ -34,7 +34,7 @@ export function ListRow({
           {title}
         </AppText>
         {!!detail && (
-          <AppText variant="label" tone="secondary" style={styles.detail}>
+          <AppText variant="note" tone="secondary">
             {detail}
           </AppText>
         )}
@@ -81,5 +81,4 @@ const useStyles = themed(palette => ({
     paddingVertical: space.s,
   },
   texts: { flex: 1 },
-  detail: { fontWeight: '400' },
 }));

@@ -1,4 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -16,10 +22,13 @@ interface CardStackProps {
 /** Cards that come and go. Where they do not fit they scroll, and so never cover a control. */
 export function CardStack({ style, children }: CardStackProps): ReactElement {
   const [filled, setFilled] = useState(false);
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   return (
     <ScrollView
       bounces={false}
+      ref={scroller}
       persistentScrollbar
+      onContentSizeChange={() => scroller.current?.flashScrollIndicators()}
       style={[styles.stack, filled && styles.reach, style]}
       contentContainerStyle={[styles.sides, filled && styles.ends]}
     >

@@ -22,7 +22,7 @@ export function StoppedNotice({
   return (
     <FloatingCard role="alert" testID="view-stopped">
       <AppText variant="heading">{t(`stopped.${reason}.title`)}</AppText>
-      <AppText variant="label" tone="secondary">
+      <AppText variant="note" tone="secondary">
         {t(
           reason === 'noWebGl'
             ? `stopped.noWebGl.${SYSTEM}`

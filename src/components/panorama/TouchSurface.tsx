@@ -43,4 +43,7 @@ export function TouchSurface(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ surface: { flex: 1, overflow: 'hidden' } });
+// The picture is never mirrored for right-to-left readers, so neither are its labels.
+const styles = StyleSheet.create({
+  surface: { flex: 1, overflow: 'hidden', direction: 'ltr' },
+});

@@ -49,10 +49,10 @@ export class ControlRegistry {
       return;
     }
     this.scheduled = true;
-    requestAnimationFrame(async () => {
+    setTimeout(async () => {
       this.scheduled = false;
       const rects = await Promise.all([...this.views].map(rectOf));
       this.report(rects.filter(rect => rect.width > 0 && rect.height > 0));
-    });
+    }, 0);
   }
 }
