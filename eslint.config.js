@@ -21,7 +21,9 @@ function boundary(files, message, forbidden) {
 }
 
 // `components/panorama` shares the renderer's folder name, and is reached from one level down.
-const PAGE_INTERNALS = { regex: '\\.\\./panorama/(?!messages$|[A-Z])' };
+const PAGE_INTERNALS = {
+  regex: '^\\.(\\./\\.)*\\.?/panorama/(?!messages$|[A-Z])',
+};
 
 module.exports = [
   {
@@ -105,12 +107,12 @@ module.exports = [
     REACT,
     outTo(`${APP_FOLDERS}|styles|panorama`),
   ]),
-  boundary(['src/host/**'], 'host imports only lib, device and the messages.', [
+  boundary(['src/host/**'], 'host imports only lib, device and contracts.', [
     NODE,
     TOOLS,
     REACT,
     PAGE_INTERNALS,
-    outTo(`${APP_FOLDERS}|styles|offline`),
+    outTo(`(?!context/\\w+Api$)(${APP_FOLDERS}|styles|offline)`),
   ]),
   boundary(['packs/**'], 'Of the app, the pack builder imports only lib.', [
     REACT,

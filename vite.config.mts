@@ -8,13 +8,19 @@ export default defineConfig({
   define: { __DEV__: 'false', global: 'globalThis' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
-    extensions: [...EXTENSIONS.map(ending => `.web${ending}`), ...EXTENSIONS, '.json'],
+    extensions: [
+      ...EXTENSIONS.map(ending => `.web${ending}`),
+      ...EXTENSIONS,
+      '.json',
+    ],
   },
   build: {
     // Served from this machine, where readable stack traces are worth more than size.
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: { checks: { pluginTimings: false, moduleLevelDirective: false } },
+    rolldownOptions: {
+      checks: { pluginTimings: false, moduleLevelDirective: false },
+    },
   },
 });
