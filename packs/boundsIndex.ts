@@ -40,6 +40,9 @@ export class BoundsIndex<T> {
   private readonly items: T[];
   private readonly tree: Flatbush | null;
 
+  /** How far any item reaches past ±180°. */
+  private readonly overhangDeg: number;
+
   constructor(items: T[], boundsOf: (item: T) => Bounds) {
     this.items = items;
     this.tree = items.length > 0 ? new Flatbush(items.length) : null;
@@ -48,11 +51,14 @@ export class BoundsIndex<T> {
       this.tree?.add(minLon, minLat, maxLon, maxLat);
     }
     this.tree?.finish();
+    const { minX = 0, maxX = 0 } = this.tree ?? {};
+    this.overhangDeg = Math.max(-minX, maxX, 180) - 180;
   }
 
   /** In the order in which the items were given. */
   within({ minLon, minLat, maxLon, maxLat }: Bounds): T[] {
-    const found = TURNS_DEG.flatMap(
+    const isNear180 = Math.max(-minLon, maxLon) >= 180 - this.overhangDeg;
+    const found = (isNear180 ? TURNS_DEG : [0]).flatMap(
       turn =>
         this.tree?.search(minLon + turn, minLat, maxLon + turn, maxLat) ?? [],
     );

@@ -17,9 +17,9 @@ export class Lattice {
   /** Nodes along a side. */
   readonly size: number;
   /** West to east; they run past ±180° rather than jump. */
-  readonly lons: Float64Array;
+  readonly lons: number[] = [];
   /** North to south. */
-  readonly lats: Float64Array;
+  readonly lats: number[] = [];
   readonly bounds: Bounds;
   private readonly firstColumn: number;
   private readonly firstRow: number;
@@ -31,12 +31,10 @@ export class Lattice {
     this.firstColumn = firstColumn;
     this.firstRow = firstRow;
     this.worldCells = TILE_CELLS * 2 ** z;
-    this.lons = new Float64Array(size).map(
-      (_, i) => ((firstColumn + i) / this.worldCells) * 360 - 180,
-    );
-    this.lats = new Float64Array(size).map(
-      (_, i) => fromMercator(0, (firstRow + i) / this.worldCells).lat,
-    );
+    for (let i = 0; i < size; i++) {
+      this.lons.push(((firstColumn + i) / this.worldCells) * 360 - 180);
+      this.lats.push(fromMercator(0, (firstRow + i) / this.worldCells).lat);
+    }
     this.bounds = {
       minLon: this.lons[0],
       maxLon: this.lons[size - 1],

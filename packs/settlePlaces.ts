@@ -51,7 +51,8 @@ export async function settlePlaces(
     const ground = await mosaic.sample(Lattice.around(place, finestZoom, 0));
     if (ground.roughShare[0] >= 0.5) continue;
     if (place.kind === 'peak') {
-      const detail = { finestZoom, cellM: ground.coarsestCellM };
+      const { coarsestCellM: cellM, voidDepthM } = ground;
+      const detail = { finestZoom, cellM, voidDepthM };
       const summit = await surveySummit(
         place,
         place.elevationM,

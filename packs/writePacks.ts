@@ -106,6 +106,7 @@ export async function writePacks(
   if (sources.length === 0) {
     throw new Error(`${elevationDir} holds no .hgt or GeoTIFF file`);
   }
+  const terrainCredits = await elevationCredits(sourcesDir);
   const mosaic = await Mosaic.over(sources);
   const features = await readFeatures(sourcesDir, { worldTowns });
   const places = await settlePlaces(features.places, mosaic, (done, total) =>
@@ -137,7 +138,7 @@ export async function writePacks(
     }
   }
 
-  const credits = [...elevationCredits(sourcesDir), ...features.credits];
+  const credits = [...terrainCredits, ...features.credits];
   const areas = groups.map(([tile]) => tile).filter(({ z }) => z === AREA_ZOOM);
   for (const area of areas) {
     const id = areaIdOf(area);

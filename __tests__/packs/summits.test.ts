@@ -100,6 +100,20 @@ it('keeps doubtful places for search, unchanged, but never labels or lifts them'
   expect([labelled, lifts]).toEqual([[], []]);
 });
 
+it('believes a summit whose whole top is a void in the data', async () => {
+  const topless = await Mosaic.over([
+    sourceAround(TOP, 120, ARC_3, at =>
+      mountainM(at) > 2300 ? NaN : mountainM(at),
+    ),
+  ]);
+  const { labelled } = await settlePlaces(
+    [peak('a', TOP, 3080)],
+    topless,
+    () => {},
+  );
+  expect(labelled).toMatchObject([{ ...TOP, elevationM: 3080 }]);
+});
+
 it('gives a village the terrain’s height', async () => {
   const { labelled, lifts } = await settle(
     peak('a', offset(TOP, 0, 5000), null, { kind: 'village' }),

@@ -14,7 +14,11 @@ const OPENERS: [RegExp, Opener][] = [
   [/\.tiff?$/i, openGeoTiff],
 ];
 
-async function naming<T>(file: string, work: () => Promise<T>): Promise<T> {
+/** Any failure of `work` names the file. */
+export async function naming<T>(
+  file: string,
+  work: () => Promise<T>,
+): Promise<T> {
   try {
     return await work();
   } catch (cause) {

@@ -14,11 +14,11 @@ const FOOT_CODES = [9002, 9003];
 
 async function withImage<T>(
   file: string,
-  use: (image: GeoTIFFImage) => Promise<T>,
+  work: (image: GeoTIFFImage) => Promise<T>,
 ): Promise<T> {
   const tiff = await fromFile(file);
   try {
-    return await use(await tiff.getImage());
+    return await work(await tiff.getImage());
   } finally {
     await tiff.close();
   }

@@ -12,7 +12,7 @@ import {
   type ElevationSource,
 } from './grid';
 import { Raster, tapsAt, type Taps } from './raster';
-import { edgeFade, type Fade, type Footprint } from './seams';
+import { fadeOf, type Fade, type Footprint } from './seams';
 
 const RELIEF_DIR = path.join(__dirname, '..', 'relief');
 
@@ -35,6 +35,8 @@ export interface Ground {
   roughShare: Float32Array;
   /** Of the sources that were needed, the world relief aside. */
   coarsestCellM: number;
+  /** How far the worst node lies inside a void that was bridged. */
+  voidDepthM: number;
 }
 
 function toLayer(source: ElevationSource): Layer {
@@ -89,18 +91,21 @@ function blendIn(
   raster: Raster,
   fade: Fade | undefined,
   { size, columns, rows }: Crossing,
-  { heightsM, seaShare }: Ground,
+  ground: Ground,
   unfilled: Float32Array,
 ): void {
+  const { heightsM, seaShare } = ground;
   for (const row of rows) {
     for (let i = 0; i < columns.length; i++) {
       const { index, degrees, taps } = columns[i];
       const node = row.index * size + index;
       if (unfilled[node] === 0) continue;
+      const depth = raster.voidDepthCells(taps, row.taps);
       const share =
-        unfilled[node] *
-        raster.trust(taps, row.taps) *
-        (fade ? fade(row.degrees, degrees) : 1);
+        unfilled[node] * (fade ? fade(row.degrees, degrees, depth) : 1);
+      if (depth > 0 && share > 0) {
+        ground.voidDepthM = Math.max(ground.voidDepthM, depth * raster.cellM);
+      }
       heightsM[node] += share * raster.heightM(taps, row.taps);
       seaShare[node] += share * raster.seaShare(taps, row.taps);
       unfilled[node] -= share;
@@ -126,7 +131,7 @@ export class Mosaic {
     this.index = new BoundsIndex(this.layers, layer => layer.bounds);
     this.relief = new BoundsIndex(relief.map(toLayer), layer => layer.bounds);
     for (const layer of this.layers) {
-      this.fades.set(layer, edgeFade(layer, this.index));
+      this.fades.set(layer, fadeOf(layer, this.index));
     }
   }
 
@@ -146,6 +151,7 @@ export class Mosaic {
       seaShare: new Float32Array(nodes),
       roughShare: new Float32Array(nodes),
       coarsestCellM: 0,
+      voidDepthM: 0,
     };
     const unfilled = new Float32Array(nodes).fill(1);
     for (const index of [this.index, this.relief]) {

@@ -50,6 +50,7 @@ function unlessBlank(mask: Uint8Array): Uint8Array | null {
 
 /** A source's heights, mended and ready to be sampled. */
 export class Raster {
+  readonly cellM: number;
   private readonly columns: number;
   private readonly heightsM: Float32Array;
   private readonly sea: Uint8Array | null;
@@ -58,6 +59,7 @@ export class Raster {
   /** Takes `heightsM` over. */
   constructor(grid: Grid, heightsM: Float32Array) {
     const cellM = gridCellM(grid);
+    this.cellM = cellM;
     this.columns = grid.columns;
     this.heightsM = heightsM;
     voidSpikes(heightsM, grid.columns, cellM);
@@ -93,11 +95,8 @@ export class Raster {
     return this.sea ? this.bilinear(this.sea, across, down) : 0;
   }
 
-  /** 1, falling to 0 deep inside a large void. */
-  trust(across: Taps, down: Taps): number {
-    return this.voidDepths
-      ? 1 - this.bilinear(this.voidDepths, across, down) / 255
-      : 1;
+  voidDepthCells(across: Taps, down: Taps): number {
+    return this.voidDepths ? this.bilinear(this.voidDepths, across, down) : 0;
   }
 
   private bilinear(values: Uint8Array, across: Taps, down: Taps): number {

@@ -20,10 +20,14 @@ export function seaLevelM(lat: number, lon: number): number {
 /** The map's rings jump across the 180° meridian; these run on past it. */
 function unbroken(ring: Ring): Ring {
   let lastLon = ring[0][0];
-  return ring.map(([lon, lat]) => {
+  const points = ring.map(([lon, lat]) => {
     lastLon += wrap180(lon - lastLon);
     return [lastLon, lat];
   });
+  // A continent must end up in the same turn as its inland seas.
+  const meanLon = points.reduce((sum, [lon]) => sum + lon, 0) / points.length;
+  const turnDeg = wrap180(meanLon) - meanLon;
+  return points.map(([lon, lat]) => [lon + turnDeg, lat]);
 }
 
 let coasts: Ring[] | undefined;

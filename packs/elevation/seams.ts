@@ -1,6 +1,6 @@
 import { RAD_PER_DEG } from '../../src/lib/geodesy/earth';
 import type { Bounds } from '../../src/lib/geodesy/mercator';
-import { smoothstep } from '../../src/lib/maths';
+import { clamp, smoothstep } from '../../src/lib/maths';
 import {
   M_PER_DEG,
   shifted,
@@ -15,12 +15,15 @@ const FADE_CELLS = 16;
 /** Sources whose cells differ by less are of one kind, and meet without a fade. */
 const SAME_KIND = 1.4;
 
+/** A void is bridged about one cell of the source beneath from its rim, then that source takes over. */
+const BRIDGED_CELLS = { min: 2, max: 16 };
+
 export interface Footprint {
   bounds: Bounds;
   cellM: number;
 }
 
-export type Fade = (lat: number, lon: number) => number;
+export type Fade = (lat: number, lon: number, voidDepthCells: number) => number;
 
 function without(box: Bounds, hole: Bounds): Bounds[] {
   const minLat = Math.max(box.minLat, hole.minLat);
@@ -38,9 +41,10 @@ function without(box: Bounds, hole: Bounds): Bounds[] {
 
 /**
  * How much a source counts at a point inside it: 1, falling to 0 towards every edge that no
- * neighbour carries on. A neighbour does if it is finer than what lies beneath the source.
+ * neighbour carries on, and deep inside a void. A neighbour carries an edge on if it is finer than
+ * what lies beneath the source.
  */
-export function edgeFade(
+export function fadeOf(
   { bounds, cellM }: Footprint,
   all: BoundsIndex<Footprint>,
 ): Fade {
@@ -69,7 +73,8 @@ export function edgeFade(
     );
   const lonScale = Math.cos(midLat * RAD_PER_DEG);
   const fadeDeg = fadeM / M_PER_DEG;
-  return (lat, lon) => {
+  const bridged = clamp(beneathM / cellM, BRIDGED_CELLS.min, BRIDGED_CELLS.max);
+  return (lat, lon, voidDepthCells) => {
     let nearest = fadeDeg * fadeDeg;
     for (let i = 0; i < gaps.length; i++) {
       const gap = gaps[i];
@@ -77,8 +82,10 @@ export function edgeFade(
       const east = Math.max(gap.minLon - lon, lon - gap.maxLon, 0) * lonScale;
       nearest = Math.min(nearest, north * north + east * east);
     }
-    return nearest < fadeDeg * fadeDeg
-      ? smoothstep(0, fadeDeg, Math.sqrt(nearest))
-      : 1;
+    if (nearest === fadeDeg * fadeDeg && voidDepthCells === 0) return 1;
+    return (
+      smoothstep(0, fadeDeg, Math.sqrt(nearest)) *
+      smoothstep(2 * bridged, bridged, voidDepthCells)
+    );
   };
 }

@@ -1,7 +1,4 @@
-import { smoothstep } from '../../src/lib/maths';
-
-/** A void is bridged this far from its rim; by twice as far a coarser source has taken over. */
-const BRIDGED_CELLS = 16;
+const MAX_DEPTH_CELLS = 255;
 const RELAX_SWEEPS = 12;
 
 /** Averages of the known samples in each 2 × 2 block. */
@@ -66,15 +63,15 @@ export function fillVoids(heightsM: Float32Array, columns: number): void {
   }
 }
 
-/** For each sample, from 0 to 255, how far a coarser source should stand in for it. */
+/** For each sample in a void, the cells to its rim; 0 for the others. */
 export function voidDepths(
   heightsM: Float32Array,
   columns: number,
 ): Uint8Array {
   const voids = voidsOf(heightsM);
   const depths = new Uint8Array(heightsM.length);
-  for (const at of voids) depths[at] = 2 * BRIDGED_CELLS;
-  // Cells from the rim: one sweep from the north-west, one back.
+  for (const at of voids) depths[at] = MAX_DEPTH_CELLS;
+  // One sweep from the north-west, one back.
   for (const step of [-1, 1]) {
     for (const at of voids) {
       const column = (at % columns) + step;
@@ -86,9 +83,6 @@ export function voidDepths(
       depths[at] = Math.min(depths[at], nearest + 1);
     }
     voids.reverse();
-  }
-  for (const at of voids) {
-    depths[at] = 255 * smoothstep(BRIDGED_CELLS, 2 * BRIDGED_CELLS, depths[at]);
   }
   return depths;
 }

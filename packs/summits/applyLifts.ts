@@ -2,8 +2,10 @@ import type { Lattice } from '../lattice';
 import { forPatchNodes } from '../patch';
 import type { Lift } from './lift';
 
-/** A higher neighbour's lift may rise no more steeply than this from a summit. */
-const MAX_CLIMB = 0.8;
+/** How far a higher neighbour's lift may rise over a summit: not at all on it, freely further off. */
+function maxClimbM(rangeM: number): number {
+  return 0.6 * rangeM + rangeM ** 2 / 200;
+}
 
 /** Brings the summits to their heights, in place, and leaves water level. The order of the lifts makes no difference. */
 export function applyLifts(
@@ -26,7 +28,7 @@ export function applyLifts(
   }
   for (const { summit, top, radiusM } of lifts) {
     lattice.forNodesWithin(top, radiusM, (node, rangeM) => {
-      const roomM = summit.eleM + MAX_CLIMB * rangeM - heightsM[node];
+      const roomM = summit.eleM + maxClimbM(rangeM) - heightsM[node];
       raisedM[node] = Math.min(raisedM[node], Math.max(0, roomM));
     });
   }

@@ -16,6 +16,7 @@ export interface Lift {
 }
 
 const RADIUS_PER_MISSING_M = 6;
+const MIN_RADIUS_PER_MISSING_M = 1.3;
 const MIN_RADIUS_M = 300;
 const MAX_RADIUS_M = 900;
 
@@ -24,6 +25,10 @@ const MIN_FALL = 0.3;
 
 /** The share of a lift that follows the ridges rather than the distance below the top. */
 const RIDGE_SHARE = 0.6;
+
+/** Deep in a void the data shows no ridges to follow, and the summit becomes a hollow cone. */
+const FORMLESS_VOID_DEPTH_M = 300;
+const CONE_HOLLOWNESS = 1.5;
 
 function pairM(heightsM: Float32Array, node: number, step: number): number {
   return (heightsM[node - step] + heightsM[node + step]) / 2;
@@ -62,7 +67,7 @@ function unrounded(belowM: number, missingM: number): number {
 export async function planLift(
   summit: GeoPoint,
   mosaic: Mosaic,
-  { cellM, finestZoom: z }: Detail,
+  { cellM, finestZoom: z, voidDepthM }: Detail,
 ): Promise<Lift> {
   const nodeM = cellSizeM(z, summit.lat);
   const [groundM] = (await mosaic.sample(Lattice.around(summit, z, 0)))
@@ -70,6 +75,7 @@ export async function planLift(
   const missingM = summit.eleM - groundM;
   const radiusM = Math.max(
     2 * cellM,
+    MIN_RADIUS_PER_MISSING_M * missingM,
     clamp(RADIUS_PER_MISSING_M * missingM, MIN_RADIUS_M, MAX_RADIUS_M),
   );
   const reach = Math.ceil(radiusM / nodeM);
@@ -81,6 +87,8 @@ export async function planLift(
     bulgeM(heightsM, lattice.size, centre, span),
     missingM / 4,
   );
+
+  const formlessness = smoothstep(0, FORMLESS_VOID_DEPTH_M, voidDepthM);
 
   function riseM(node: number, rangeM: number): number {
     const fade = smoothstep(radiusM, 0, rangeM);
@@ -95,8 +103,13 @@ export async function planLift(
       Math.min(1, ridge) ** 2 * (1 - rangeM / radiusM),
       RIDGE_SHARE,
     );
+    const coneShare = (1 - rangeM / radiusM) ** CONE_HOLLOWNESS;
     const roomM = summit.eleM - MIN_FALL * rangeM - heightsM[node];
-    return clamp(missingM * share, 0, Math.max(0, roomM));
+    return clamp(
+      missingM * lerp(share, coneShare, formlessness),
+      0,
+      Math.max(0, roomM),
+    );
   }
 
   const top = lattice.positionOf(centre);

@@ -8,6 +8,7 @@ import { Lattice } from '../lattice';
 export interface Detail {
   cellM: number;
   finestZoom: number;
+  voidDepthM: number;
 }
 
 /** How far the top in the data may lie from the real one, and how far a summit may be moved. */
@@ -21,6 +22,9 @@ const maxExcessM = (cellM: number): number => 25 + 0.6 * cellM;
 function maxMissingM(cellM: number, reliefM: number): number {
   return Math.min(220 + 0.9 * cellM, 20 + 0.6 * cellM + reliefM);
 }
+
+/** Radar leaves its voids on the steepest ground, so a whole mountain top may be hiding in one. */
+const MAX_VOID_SLOPE = 2;
 
 interface Surroundings {
   /** The highest node. */
@@ -56,7 +60,7 @@ export async function surveySummit(
   position: LatLon,
   statedM: number | null,
   mosaic: Mosaic,
-  { cellM, finestZoom }: Detail,
+  { cellM, finestZoom, voidDepthM }: Detail,
 ): Promise<GeoPoint | null> {
   const { lat, lon } = position;
   const nodeM = cellSizeM(finestZoom, lat);
@@ -67,7 +71,8 @@ export async function surveySummit(
   const groundM = heightsM[centre];
   const near = surroundings(lattice, heightsM, position, nearM(cellM));
   const far = surroundings(lattice, heightsM, position, farM(cellM));
-  const missingM = maxMissingM(cellM, far.topM - far.lowestM);
+  const missingM =
+    maxMissingM(cellM, far.topM - far.lowestM) + MAX_VOID_SLOPE * voidDepthM;
   const fits = (eleM: number, dataM: number): boolean =>
     eleM - dataM <= missingM && dataM - eleM <= maxExcessM(cellM);
 
