@@ -9,6 +9,8 @@ import { horizonDeg, type LatLon } from '../lib/geodesy/earth';
 import type { Outlook } from '../lib/sightlines/sight';
 import { daylightFor, luminanceOf, skyColour } from '../lib/sky/daylight';
 import { detailFor } from '../lib/terrain/rayWalker';
+import type { Feature, PageFrame } from './feature';
+import { FEATURES } from './features';
 import type { Gl } from './gl';
 import { LabelLayer } from './labels/labelLayer';
 import { Lookout } from './lookout';
@@ -35,6 +37,7 @@ export class Panorama {
   private readonly lookout: Lookout;
   private readonly stagehand: Stagehand;
   private readonly reporter: Reporter;
+  private readonly features: Feature[];
   private pixelRatio = 1;
   private frameRequested = false;
   private mustDraw = true;
@@ -63,6 +66,18 @@ export class Panorama {
       this.fontLoaded = true;
       this.redraw();
     });
+    const { look, traveller, stagehand, labels, redraw } = this;
+    const parts = {
+      gl,
+      worker,
+      look,
+      traveller,
+      stagehand,
+      labels,
+      toApp,
+      redraw,
+    };
+    this.features = FEATURES.map(Kind => new Kind(parts));
   }
 
   resize(widthPt: number, heightPt: number, devicePixelRatio: number): void {
@@ -80,6 +95,14 @@ export class Panorama {
       case 'chunk':
       case 'chunkUnreadable':
         return this.worker.forward(message);
+      default:
+        this.obey(message);
+        this.features.forEach(feature => feature.hear(message));
+    }
+  }
+
+  private obey(message: ToPage): void {
+    switch (message.type) {
       case 'catalogue':
         this.worker.forward(message);
         this.stagehand.setCatalogue(message.catalogue);
@@ -107,7 +130,13 @@ export class Panorama {
       case 'longPress':
         this.pressGround(message.at);
         return;
-      default:
+      case 'drag':
+      case 'pinch':
+      case 'zoomBy':
+      case 'turnBy':
+      case 'attitude':
+      case 'compassOffset':
+      case 'look':
         this.look.handle(message, performance.now());
         return this.wake();
     }
@@ -120,10 +149,10 @@ export class Panorama {
     }
   };
 
-  private redraw(): void {
+  private readonly redraw = (): void => {
     this.mustDraw = true;
     this.wake();
-  }
+  };
 
   private get detail(): number {
     return detailFor(focalLengthPt(this.look.camera) * this.pixelRatio);
@@ -131,17 +160,22 @@ export class Panorama {
 
   private frame(nowMs: number): void {
     this.frameRequested = false;
-    const { look, traveller, scenery } = this;
+    const { look, traveller, scenery, features } = this;
+    const featureMoves =
+      features.filter(feature => feature.advance?.(nowMs)).length > 0;
     const lookMoves = look.advance(nowMs);
     traveller.advance(nowMs);
     const { camera } = look;
     const turning = camera !== this.drawnCamera;
-    const finished = this.advanceScene(camera, turning, nowMs);
+    const finished =
+      this.advanceScene(camera, turning, nowMs) &&
+      !features.some(feature => feature.busy);
     const drawn = this.mustDraw || turning;
     if (drawn) {
       this.mustDraw = this.draw(camera, nowMs);
     }
-    const animating = lookMoves || traveller.path !== null || this.mustDraw;
+    const animating =
+      lookMoves || featureMoves || traveller.moving || this.mustDraw;
     const { headingDeg, pitchDeg, rollDeg, fovDeg } = camera;
     this.reporter.report(
       { drawn, animating, busy: animating || !finished, nowMs },
@@ -164,14 +198,14 @@ export class Panorama {
     nowMs: number,
   ): boolean {
     const { traveller, scenery, lookout, stagehand } = this;
-    const { eye, path } = traveller;
+    const { eye, moving, landing } = traveller;
     if (!eye) {
       return !traveller.deciding;
     }
     const stage = stagehand.stageFor(eye);
     // A flight is over too soon to be labelled, so its destination is surveyed meanwhile.
     const watch = {
-      eye: path?.eased ? path.to : eye,
+      eye: landing ?? eye,
       detail: this.detail,
       revision: stage.revision,
     };
@@ -180,18 +214,18 @@ export class Panorama {
       shownEye !== undefined &&
       this.labelled !== null &&
       this.labelled === lookout.outlookFrom(eye) &&
-      !path?.eased;
+      !landing;
     const changed = scenery.advance({
       stage,
       camera,
       pixelRatio: this.pixelRatio,
       nowMs,
-      eyeMoves: path !== null,
+      eyeMoves: moving,
       turning,
       reducedMotion: traveller.reducedMotion,
       mayRefine: firstLookDone,
     });
-    lookout.advance(watch, camera, path !== null && !path.eased, firstLookDone);
+    lookout.advance(watch, camera, moving && !landing, firstLookDone);
     this.mustDraw = this.showOutlook() || changed || this.mustDraw;
     return (
       scenery.complete &&
@@ -236,15 +270,21 @@ export class Panorama {
     if (!stage) {
       return false;
     }
-    this.scenery.draw(camera, nowMs);
-    return this.labels.draw({
+    const frame: PageFrame = {
       camera,
+      stage,
       eye: stage.eye,
       pixelRatio,
       skyLuminance: direction =>
         luminanceOf(skyColour(daylight, direction, horizon)),
       nowMs,
-    });
+    };
+    this.features.forEach(feature => feature.drawInSky?.(frame));
+    this.scenery.draw(camera, nowMs);
+    this.features.forEach(feature => feature.drawOnLand?.(frame));
+    const fading = this.labels.draw(frame);
+    this.features.forEach(feature => feature.drawn?.(frame));
+    return fading;
   }
 
   private async markUser(position: LatLon | null): Promise<void> {

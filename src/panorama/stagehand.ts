@@ -20,12 +20,13 @@ export class Stagehand {
   private litFrom: GeoPoint | null = null;
   private catalogue: Catalogue = {};
   private revision = 0;
+  private paintwork = 0;
   private revisedAtMs = -Infinity;
   private revisionTimer: number | null = null;
 
   constructor(
     private readonly onRevision: () => void,
-    wake: () => void,
+    private readonly wake: () => void,
   ) {
     setInterval(() => {
       if (this.epochMs === null) {
@@ -37,6 +38,17 @@ export class Stagehand {
 
   get revisionPending(): boolean {
     return this.revisionTimer !== null;
+  }
+
+  /** The moment that the view shows. */
+  get nowEpochMs(): number {
+    return this.epochMs ?? Date.now();
+  }
+
+  /** Has the terrain shaded again, because what lies on it has changed. */
+  repaint(): void {
+    this.paintwork++;
+    this.wake();
   }
 
   setTime(epochMs: number | null): void {
@@ -73,14 +85,15 @@ export class Stagehand {
       !this.litFrom ||
       distanceM(this.litFrom, eye) > RELIGHT_M
     ) {
-      this.daylight = daylightFor(sunAt(this.epochMs ?? Date.now(), eye));
+      this.daylight = daylightFor(sunAt(this.nowEpochMs, eye));
       this.litFrom = eye;
     }
-    const { stage, daylight, revision } = this;
+    const { stage, daylight, revision, paintwork } = this;
     if (
       stage?.eye === eye &&
       stage.daylight === daylight &&
-      stage.revision === revision
+      stage.revision === revision &&
+      stage.paintwork === paintwork
     ) {
       return stage;
     }
@@ -88,6 +101,7 @@ export class Stagehand {
       eye,
       daylight,
       revision,
+      paintwork,
       frame: frameNear(eye, stage?.frame ?? null),
     };
     return this.stage;

@@ -22,7 +22,7 @@ export class Traveller {
   reducedMotion = false;
   /** Null until the first viewpoint has been found. */
   eye: GeoPoint | null = null;
-  path: EyePath | null = null;
+  private path: EyePath | null = null;
   private viewpoint: Viewpoint | null = null;
   private tickets = 0;
   private answered = 0;
@@ -37,6 +37,15 @@ export class Traveller {
   /** A viewpoint has been asked for, and the eye has not set out yet. */
   get deciding(): boolean {
     return this.answered !== this.tickets;
+  }
+
+  get moving(): boolean {
+    return this.path !== null;
+  }
+
+  /** Where the flight under way ends. */
+  get landing(): GeoPoint | null {
+    return this.path?.eased ? this.path.to : null;
   }
 
   async goTo(viewpoint: Viewpoint, travel: Travel): Promise<void> {
@@ -59,7 +68,6 @@ export class Traveller {
     }
     this.answered = ticket;
     this.toApp({ type: 'standpoint', viewpoint, standpoint });
-    // A fix that refines a flight under way carries the flight on.
     const flies = travel === 'fly';
     if (animated && this.eye) {
       const glideMs = clamp(

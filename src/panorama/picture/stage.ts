@@ -9,4 +9,6 @@ export interface Stage {
   daylight: Daylight;
   /** Counts changes to the terrain on the device. */
   revision: number;
+  /** Counts changes to what is drawn on the terrain, such as lines and imagery. */
+  paintwork: number;
 }

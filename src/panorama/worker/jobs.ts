@@ -94,6 +94,12 @@ export function jobsOn(landscape: Landscape): Jobs {
     ground: position => landscape.groundAt(position),
     noise: async () => (noise = noiseTexture()).slice(),
 
+    heights: positions =>
+      landscape.settle(() => {
+        const cursor = new TerrainCursor(terrain);
+        return positions.map(position => cursor.heightAt(position));
+      }),
+
     arc: (from, to) =>
       landscape.settle(() => {
         const cursor = new TerrainCursor(terrain);

@@ -35,6 +35,8 @@ export interface DepthReply extends DepthMap {
 export interface Jobs {
   stand(viewpoint: Viewpoint): Promise<Standpoint>;
   ground(position: LatLon): Promise<GeoPoint>;
+  /** The ground's height at each position. */
+  heights(positions: LatLon[]): Promise<number[]>;
   arc(from: GeoPoint, to: GeoPoint): Promise<number>;
   /** Null when a later call has overtaken it. */
   outlook(eye: GeoPoint, wedge: Wedge, detail: number): Promise<Outlook | null>;
