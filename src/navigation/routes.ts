@@ -4,10 +4,19 @@ import {
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useSyncExternalStore } from 'react';
+import type { GeoPoint } from '../lib/geodesy/earth';
 
 export type RouteParams = {
   View: undefined;
   Search: undefined;
+  Paths: undefined;
+  MarkerForm: { markerId: string } | { position: GeoPoint; name?: string };
+  Layers: undefined;
+  TileSourceForm: undefined;
+  SetTime: undefined;
+  Settings: undefined;
+  Storage: undefined;
+  Info: undefined;
 };
 
 export type AppNavigation = NativeStackNavigationProp<RouteParams>;
