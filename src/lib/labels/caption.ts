@@ -70,6 +70,14 @@ export class Captions {
     this.textScale = clamp(wording.fontScale, 1, MAX_TEXT_SCALE);
   }
 
+  /** The first number formatted and the first use of each font take tens of milliseconds. */
+  warmUp(): void {
+    const text = formatHeight(0, this.wording.units, this.wording.language);
+    Object.values(NAME_FONTS).forEach(font =>
+      this.measure(text, this.scaled(font)),
+    );
+  }
+
   of(subject: Subject): Caption {
     const key = subject.role + subject.id;
     let caption = this.kept.get(key);

@@ -2,6 +2,14 @@ import type { Pose } from './pose';
 import type { Seat } from './seating';
 import type { Subject } from './subject';
 
+/**
+ * Why labels are planned anew.
+ * - `afresh`: a new place, zoom step or wording. The best choice is what counts.
+ * - `tilt`: a row of sky has come or gone. Labels stay, and the sky is filled.
+ * - `travel`: the eye or a mark has moved a little. Labels stay, and few are moved.
+ */
+export type Occasion = 'afresh' | 'tilt' | 'travel';
+
 /** What a label brings to the contest for a place. */
 export interface Claim {
   subject: Subject;
@@ -9,7 +17,7 @@ export interface Claim {
   suitable: Pose[];
   /** Its pose in the last plan. */
   earlier: Pose | undefined;
-  calm: boolean;
+  occasion: Occasion;
   /** It may push others about even for a plate. */
   insistent: boolean;
   /** How many summits near it have already found no room. */
@@ -17,8 +25,8 @@ export interface Claim {
 }
 
 /** How often others may be asked to move for one label; it falls as the sky fills up. */
-const FULL_EFFORT = 48;
-const CALM_EFFORT = 3;
+const FULL_EFFORT = 80;
+const TRAVEL_EFFORT = 3;
 /** A major summit's label stays near it: it rises no more than this for others. */
 const MAJOR_RISE_PT = 65;
 
@@ -48,10 +56,11 @@ function keepSeat(seat: Seat, earlier: Pose): boolean {
 
 function findSeat(
   seat: Seat,
-  { suitable, earlier, calm, insistent, refusals }: Claim,
+  { suitable, earlier, occasion, insistent, refusals }: Claim,
 ): boolean {
   const [best] = suitable;
-  const effort = calm ? CALM_EFFORT : FULL_EFFORT / (1 + refusals);
+  const effort =
+    occasion === 'travel' ? TRAVEL_EFFORT : FULL_EFFORT / (1 + refusals);
   const take = (test: (pose: Pose) => boolean, tries: number): boolean => {
     const set = seat.where(pose => test(pose) && suitable.includes(pose));
     return set !== 0 && seat.take(set, tries);
@@ -85,9 +94,15 @@ function allowMoves(seat: Seat, { subject, suitable }: Claim): void {
 
 /** Seats a label among its neighbours, or takes it out from among them. */
 export function claimSeat(seat: Seat, claim: Claim): boolean {
-  const { calm, earlier } = claim;
+  const { occasion, earlier, suitable, subject } = claim;
+  const wantsSky =
+    !earlier?.sky &&
+    suitable[0].sky &&
+    (occasion === 'tilt' || subject.role === 'major');
   const seated =
-    calm && earlier ? keepSeat(seat, earlier) : findSeat(seat, claim);
+    earlier && occasion !== 'afresh' && !wantsSky
+      ? keepSeat(seat, earlier)
+      : findSeat(seat, claim);
   if (seated) {
     allowMoves(seat, claim);
   } else {

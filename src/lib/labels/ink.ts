@@ -17,6 +17,8 @@ const WHITE_INK_UP_TO = 0.175;
 const INK_HYSTERESIS = 0.04;
 /** The veil behind each ink is white or deep blue, here as an sRGB grey. */
 const VEIL_GREY: Record<Ink, number> = { dark: 1, white: 0.13 };
+/** A coloured sky brightens under a veil more slowly than a grey one. */
+const HUE_ALLOWANCE = 1.1;
 /** Below this elevation the day sky is everywhere too bright for white ink. */
 const TWILIGHT_UP_TO_DEG = 20;
 
@@ -44,7 +46,7 @@ export function veilFor(ink: Ink, { dimmest, brightest }: Backdrop): number {
       ? [Math.min(dimmest, DARK_INK_FROM), DARK_INK_FROM]
       : [Math.max(brightest, WHITE_INK_UP_TO), WHITE_INK_UP_TO];
   return (
-    Math.abs(greyOf(limit) - greyOf(worst)) /
+    (HUE_ALLOWANCE * Math.abs(greyOf(limit) - greyOf(worst))) /
     Math.abs(VEIL_GREY[ink] - greyOf(worst))
   );
 }

@@ -1,11 +1,15 @@
+import { separationM } from '../camera/eyePath';
 import type { Camera, ScreenRect } from '../camera/look';
-import { distanceM, type GeoPoint } from '../geodesy/earth';
+import type { GeoPoint } from '../geodesy/earth';
 import type { Outlook } from '../sightlines/sight';
+import { Aim } from './aim';
 import { arrange, type ShownLabel } from './arrange';
 import { Captions, type MeasureText, type Wording } from './caption';
 import { chartFor, type Chart } from './chart';
+import type { Occasion } from './claim';
 import { Plan } from './plan';
-import { Poser } from './pose';
+import { MAX_LEADER_PT, Poser } from './pose';
+import { Rest } from './rest';
 import { Stage } from './stage';
 import type { Subject } from './subject';
 import {
@@ -51,16 +55,24 @@ export class Labeller {
   private captions: Captions;
   private outlook: Outlook | null = null;
   private places: Subject[] = [];
+  private highestDeg = 0;
   private user: GeoPoint | null = null;
   private glowTopDeg = -90;
+  private readonly aim = new Aim();
   private chart: Chart | null = null;
   private screenSize = '';
   private plan: Plan | null = null;
-  private replan: 'no' | 'calmly' | 'afresh' = 'afresh';
+  private occasion: Occasion | null = 'afresh';
+  private readonly rest = new Rest();
   private shown: ShownLabel[] | null = null;
 
   constructor(private readonly measure: MeasureText) {
     this.captions = new Captions(this.settings, measure);
+  }
+
+  /** True while the labels may yet change with nothing moving. */
+  get waiting(): boolean {
+    return this.aim.waiting || this.rest.anyResting;
   }
 
   setSettings(settings: LabelSettings): void {
@@ -70,32 +82,34 @@ export class Labeller {
     }
     // A control that merely changes its size is dodged without a new plan.
     if (settings.keepClear.length !== this.settings.keepClear.length) {
-      this.replan = 'afresh';
+      this.replan('afresh');
     }
     this.settings = settings;
   }
 
+  /** Does, while the terrain still loads, what would otherwise delay the first labels. */
+  warmUp(): void {
+    this.captions.warmUp();
+  }
+
   setOutlook(outlook: Outlook): void {
-    const from = this.outlook?.eye ?? outlook.eye;
-    const strideM = Math.hypot(
-      distanceM(from, outlook.eye),
-      from.eleM - outlook.eye.eleM,
-    );
+    const before = this.outlook;
+    const strideM =
+      before?.sights.length && outlook.sights.length
+        ? separationM(before.eye, outlook.eye)
+        : Infinity;
     if (strideM > MAX_STRIDE_M) {
       this.plan = null;
     }
-    if (strideM > 0 && strideM <= MAX_STRIDE_M) {
-      this.replanCalmly();
-    } else {
-      this.replan = 'afresh';
-    }
+    this.replan(strideM > 0 && strideM <= MAX_STRIDE_M ? 'travel' : 'afresh');
+    this.highestDeg = outlook.skylineDeg.reduce((a, b) => Math.max(a, b), -90);
     this.outlook = outlook;
     this.places = placesIn(outlook);
   }
 
   setUser(user: GeoPoint | null): void {
     if (user || this.user) {
-      this.replanCalmly();
+      this.replan('travel');
     }
     this.user = user;
   }
@@ -104,38 +118,77 @@ export class Labeller {
   setGlow(topDeg: number): void {
     if (topDeg !== this.glowTopDeg) {
       this.glowTopDeg = topDeg;
-      this.replan = 'afresh';
+      this.replan('afresh');
     }
   }
 
   /** The labels to show from this camera and eye, best first. */
-  labelsFor(camera: Camera, eye: GeoPoint): ShownLabel[] {
+  labelsFor(camera: Camera, eye: GeoPoint, nowMs: number = 0): ShownLabel[] {
     const stage = new Stage(camera, eye, this.settings.keepClear);
     const chart = this.chartFor(camera);
-    if (this.outlook && this.replan !== 'no') {
-      this.plan = new Plan({
-        subjects: this.subjects(this.outlook, chart),
-        poser: new Poser(
-          chart,
-          this.outlook.skylineDeg,
-          this.glowTopDeg,
-          leastPlateRank(this.places, chart),
-        ),
-        chart,
-        captions: this.captions,
-        earlier: this.plan?.labels ?? [],
-        calm: this.replan === 'calmly',
-      });
-      this.shown = this.replan === 'calmly' ? this.shown : null;
-      this.replan = 'no';
+    const isNamed = (id: string): boolean =>
+      this.shown?.some(({ subject }) => subject.id === id) ?? false;
+    if (
+      this.aim.follow(chart.telescope ? this.places : [], stage, isNamed, nowMs)
+    ) {
+      this.replan('travel');
+    }
+    if (this.rest.advance(nowMs)) {
+      this.replan('travel');
+    }
+    const { occasion, outlook } = this;
+    if (occasion === 'afresh') {
+      this.rest.end();
+      this.shown = null;
+    }
+    if (outlook && occasion) {
+      this.plan = this.planFor(outlook, chart, occasion);
+      this.occasion = null;
     }
     this.plan?.cover(stage);
-    this.shown = arrange(this.plan?.labels ?? [], stage, this.shown);
-    return this.shown;
+    const shown = arrange(this.plan?.labels ?? [], stage, this.shown);
+    if (occasion === 'travel') {
+      this.rest.noteLeavers(this.shown ?? [], shown, nowMs);
+    }
+    this.shown = shown;
+    return shown;
   }
 
-  private replanCalmly(): void {
-    this.replan = this.replan === 'no' ? 'calmly' : this.replan;
+  private replan(occasion: Occasion): void {
+    if (
+      this.occasion !== 'afresh' &&
+      (occasion !== 'travel' || !this.occasion)
+    ) {
+      this.occasion = occasion;
+    }
+  }
+
+  private planFor(
+    { eye, skylineDeg }: Outlook,
+    chart: Chart,
+    occasion: Occasion,
+  ): Plan {
+    const { settings, places, user } = this;
+    return new Plan({
+      subjects: [
+        ...(user ? [userAt(eye, user, settings.userCaption)] : []),
+        ...worthNaming(places, chart).filter(
+          ({ id }) => !this.rest.isResting(id),
+        ),
+        ...compassPoints(settings.compassPoints),
+      ],
+      chart,
+      poser: new Poser(
+        chart,
+        skylineDeg,
+        this.glowTopDeg,
+        leastPlateRank(places, chart),
+      ),
+      captions: this.captions,
+      earlier: this.plan?.labels ?? [],
+      aimedId: chart.telescope ? this.aim.id : null,
+      occasion,
+    });
   }
 
   private chartFor(camera: Camera): Chart {
@@ -151,21 +204,17 @@ export class Labeller {
       chart.ptPerDeg !== earlier?.ptPerDeg ||
       chart.telescope !== earlier.telescope
     ) {
-      this.replan = 'afresh';
-    } else if (chart !== earlier) {
-      this.replanCalmly();
+      this.replan('afresh');
+    } else if (
+      chart !== earlier &&
+      // Rows beyond the reach of any leader make no difference.
+      Math.min(chart.topRow, earlier.topRow) * chart.rowPt <
+        this.highestDeg * chart.ptPerDeg + MAX_LEADER_PT
+    ) {
+      this.replan('tilt');
     }
     this.screenSize = screenSize;
     this.chart = chart;
     return chart;
-  }
-
-  private subjects({ eye }: Outlook, chart: Chart): Subject[] {
-    const { userCaption } = this.settings;
-    return [
-      ...(this.user ? [userAt(eye, this.user, userCaption)] : []),
-      ...worthNaming(this.places, chart),
-      ...compassPoints(this.settings.compassPoints),
-    ];
   }
 }

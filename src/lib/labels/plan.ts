@@ -1,7 +1,7 @@
 import { wrap180 } from '../geodesy/earth';
 import type { Caption, Captions } from './caption';
 import { bearingsInViewDeg, type Chart } from './chart';
-import { claimSeat } from './claim';
+import { claimSeat, type Occasion } from './claim';
 import type { Pose, Poser } from './pose';
 import { Ring } from './ring';
 import { Seat } from './seating';
@@ -33,8 +33,9 @@ export interface PlanRequest {
   poser: Poser;
   captions: Captions;
   earlier: PlannedLabel[];
-  /** Mid-journey or mid-tilt: keeping the earlier labels counts for more than the best choice. */
-  calm: boolean;
+  /** A summit that must be named, whatever its rank. */
+  aimedId: string | null;
+  occasion: Occasion;
 }
 
 interface Entry {
@@ -56,22 +57,22 @@ interface Sector {
   skyRefusals: number;
 }
 
-/** What having had a label adds to the rank in a calm plan. */
+/** What having had a label adds to the rank unless the plan is made afresh. */
 const INCUMBENT_BONUS = 2;
 const MAJOR_BONUS = 2.5;
 const SECTOR_PT = 96;
 /** Settled beyond what is on screen, so that a turn plans in few, small batches. */
-const AHEAD_PT = SECTOR_PT / 2;
+const AHEAD_PT = SECTOR_PT;
 /** Planned on trial beyond that, so that the best summits there still find room later. */
-const TRIAL_PT = SECTOR_PT;
+const TRIAL_PT = 1.5 * SECTOR_PT;
 /** After this many refusals a sector's sky, or its ground, counts as full. */
 const MAX_REFUSALS = 7;
 
-/** Badges go first: summits can push them down, but a plate must find another place. */
-function byTurn(a: Subject, b: Subject): number {
-  return (
-    Number(b.role === 'compass') - Number(a.role === 'compass') || byRank(a, b)
-  );
+/** Badges go early: summits can push them down, but a plate must find another place. */
+function inTurn(subjects: Subject[], aimedId: string | null): Subject[] {
+  const urgency = ({ id, role }: Subject): number =>
+    Number(id === aimedId || role === 'compass');
+  return subjects.sort((a, b) => urgency(b) - urgency(a) || byRank(a, b));
 }
 
 /** Lets labels that were pushed about come back as far as there is room, the lowest first. */
@@ -124,7 +125,7 @@ export class Plan {
 
   /** Makes sure of the labels for all bearings on screen, leaving those already there alone. */
   cover(stage: Stage): void {
-    const { chart, calm } = this.request;
+    const { chart, occasion, aimedId } = this.request;
     const reachDeg = bearingsInViewDeg(stage.camera);
     const within = (marginPt: number): Sector[] =>
       this.ring.around(
@@ -138,15 +139,16 @@ export class Plan {
     const open = within(AHEAD_PT + TRIAL_PT).filter(({ settled }) => !settled);
     const fixed = seatsIn(inView);
     fixed.forEach(seat => (seat.pinned = true));
-    for (const subject of open
-      .flatMap(({ subjects }) => subjects)
-      .sort(byTurn)) {
+    for (const subject of inTurn(
+      open.flatMap(({ subjects }) => subjects),
+      aimedId,
+    )) {
       this.offer(
         this.isMajor(subject) ? { ...subject, role: 'major' } : subject,
         stage,
       );
     }
-    if (!calm) {
+    if (occasion !== 'travel') {
       tidy(seatsIn(open));
     }
     fixed.forEach(seat => (seat.pinned = false));
@@ -165,7 +167,7 @@ export class Plan {
 
   private favoured(subject: Subject): Subject {
     const role = this.earlier.get(subject.id)?.subject.role;
-    if (!this.request.calm || !role) {
+    if (this.request.occasion === 'afresh' || !role) {
       return subject;
     }
     const bonus = role === 'major' ? MAJOR_BONUS : INCUMBENT_BONUS;
@@ -191,7 +193,7 @@ export class Plan {
   }
 
   private offer(subject: Subject, stage: Stage): void {
-    const { chart, calm, poser } = this.request;
+    const { chart, occasion, poser, aimedId } = this.request;
     const earlier = this.earlier.get(subject.id)?.pose;
     const sector = this.ring.at(subject.direction.bearingDeg);
     const home = poser.homeOf(subject);
@@ -201,7 +203,11 @@ export class Plan {
       : sector.refused.length - sector.skyRefusals;
     const insistent =
       chart.telescope || subject.role === 'major' || subject.role === 'user';
-    const spot = spotOf(subject, chart, calm && earlier !== undefined);
+    const spot = spotOf(
+      subject,
+      chart,
+      occasion !== 'afresh' && earlier !== undefined,
+    );
     const hopeless =
       !insistent &&
       isSummit(subject) &&
@@ -212,13 +218,17 @@ export class Plan {
     if (!entry) {
       return;
     }
-    const suitable = stage.suitablePoses(subject, entry.seat.poses);
+    const { poses } = entry.seat;
+    // The summit aimed at hangs its label below, leaving the sky to its betters.
+    const wanted =
+      subject.id === aimedId ? poses.filter(({ box }) => box.y > 0) : poses;
+    const suitable = stage.suitablePoses(subject, wanted);
     if (
       claimSeat(entry.seat, {
         subject,
         suitable,
         earlier,
-        calm,
+        occasion,
         insistent,
         refusals,
       })

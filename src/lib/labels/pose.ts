@@ -25,11 +25,12 @@ export const PLATE_WORD_GAP_PT = 5;
 export const SKY_GAP_PT = 7;
 
 /** Six rows of three forms, with the plates, stay within the 31 poses of a `PoseSet`. */
-const MAX_LEADER_PT = 185;
+export const MAX_LEADER_PT = 185;
 /** A summit this far below the skyline is named where it stands. */
 const FOREGROUND_PT = 64;
 /** Nearer the skyline than this, a plate would hide the range that is being named. */
 const PLATE_DEPTH_PT = 16;
+const PLATE_DEPTH_DEG = 1.6;
 /** Leaders of plates, best first; a negative one hangs its plate below the dot. */
 const PLATE_LEADERS_PT = [9, -9];
 const MORE_PLATE_LEADERS_PT = [9, -9, -38, -67];
@@ -93,7 +94,9 @@ export class Poser {
       return worthPlate ? 'plate' : 'nowhere';
     }
     const skyIsScant = skylinePt + SKY_GAP_PT > (topRow - 1) * rowPt;
-    return worthPlate && (depthPt >= PLATE_DEPTH_PT || skyIsScant)
+    return worthPlate &&
+      (depthPt >= Math.min(PLATE_DEPTH_PT, PLATE_DEPTH_DEG * ptPerDeg) ||
+        skyIsScant)
       ? 'either'
       : 'sky';
   }

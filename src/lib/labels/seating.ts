@@ -1,9 +1,8 @@
-/* eslint-disable no-bitwise -- a set of poses is a bit mask, so that all are tried at once */
 import { clash } from './clash';
 import type { Pose } from './pose';
 import type { Spacing } from './spacing';
 
-/** Some of a label's poses: bit n stands for the nth. A label has at most 31. */
+/** Some of a label's poses: bit n stands for the nth, so all are tried at once. At most 31. */
 export type PoseSet = number;
 
 /** A label near enough to get in the way, and where its dot is from here. */

@@ -30,7 +30,7 @@ const DOTS_APART_PT_PER_RANK = 9;
 const EVEN_LEAD = 4;
 const LEADERS_APART_PT = 8;
 /** Plates are heavy, so they keep well apart. */
-const PLATES_APART_PT = { across: 36, down: 22 };
+const PLATES_APART_PT = { across: 28, down: 20 };
 /** No gap below is wider. */
 export const MAX_GAP_PT = PLATES_APART_PT.across + 8;
 /** Labels already shown together may come this much closer before one has to go. */

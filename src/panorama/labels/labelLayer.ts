@@ -63,6 +63,7 @@ export class LabelLayer {
     );
     this.ready = loadHeadingFont().then(() => {
       this.fontLoaded = true;
+      this.labeller.warmUp();
     });
   }
 
@@ -88,7 +89,7 @@ export class LabelLayer {
     this.brush.setPixelRatio(frame.pixelRatio);
     const glowDeg = glowTopDeg(frame.skyLuminance);
     this.labeller.setGlow(glowDeg ?? -90);
-    const labels = this.labeller.labelsFor(camera, eye);
+    const labels = this.labeller.labelsFor(camera, eye, nowMs);
     this.drawn = { camera, labels };
     const stage = new Stage(camera, eye, []);
     const fading = this.fades.advance(
@@ -100,7 +101,7 @@ export class LabelLayer {
     this.brush.frame(camera.rollDeg, () =>
       this.paint(fading, frame, glowDeg !== null),
     );
-    return this.fades.moving;
+    return this.fades.moving || this.labeller.waiting;
   }
 
   hit(at: ScreenPoint): LabelHit | null {
