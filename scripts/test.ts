@@ -37,7 +37,9 @@ async function runInLanes(steps: Step[], laneCount: number): Promise<Tally[]> {
   const tallies: Tally[] = [];
   const lanes = Array.from({ length: laneCount }, async () => {
     for (let step = waiting.shift(); step; step = waiting.shift()) {
-      tallies.push(await runStep(step));
+      tallies.push(
+        await runStep(step, laneCount > 1 ? 'besideOthers' : 'alone'),
+      );
     }
   });
   await Promise.all(lanes);
@@ -52,7 +54,7 @@ runCommand(async () => {
     );
   }
   const tallies = [
-    await runStep(GENERATE),
+    await runStep(GENERATE, 'alone'),
     ...(await runInLanes(SIDE_BY_SIDE, Math.min(availableParallelism(), 3))),
     // Alone, because drawing in software takes every core.
     ...(await runInLanes([BROWSER], 1)),

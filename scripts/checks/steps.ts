@@ -99,14 +99,11 @@ export const BROWSER: Step = {
   },
 };
 
-/** Prints the step's output in one piece when it ends, since steps run side by side. */
-export async function runStep({
-  name,
-  args,
-  env,
-  report,
-  skipped = 0,
-}: Step): Promise<Tally> {
+/** Beside other steps, its output is held back and printed in one piece. */
+export async function runStep(
+  { name, args, env, report, skipped = 0 }: Step,
+  company: 'alone' | 'besideOthers',
+): Promise<Tally> {
   if (report) {
     mkdirSync(path.dirname(report.file), { recursive: true });
     rmSync(report.file, { force: true });
@@ -116,11 +113,11 @@ export async function runStep({
   const child = spawn(process.execPath, args, {
     cwd: fromRoot(),
     env: { ...process.env, ...env },
-    stdio: ['ignore', 'pipe', 'pipe'],
+    stdio: company === 'alone' ? 'inherit' : 'pipe',
   });
   const output: Buffer[] = [];
-  child.stdout.on('data', piece => output.push(piece));
-  child.stderr.on('data', piece => output.push(piece));
+  child.stdout?.on('data', piece => output.push(piece));
+  child.stderr?.on('data', piece => output.push(piece));
   const [exitCode] = await once(child, 'close');
 
   const reported =
