@@ -22,7 +22,7 @@ function boundary(files, message, forbidden) {
 
 // `components/panorama` shares the renderer's folder name, and is reached from one level down.
 const PAGE_INTERNALS = {
-  regex: '^\\.(\\./\\.)*\\.?/panorama/(?!messages$|[A-Z])',
+  regex: '^\\.(\\./\\.)*\\.?/panorama/(?!(\\w+/)?messages$|[A-Z])',
 };
 
 module.exports = [
