@@ -5,7 +5,7 @@ import { themed, touchFeedback, useTheme } from '../../styles/theme';
 import { space } from '../../styles/tokens';
 import { AppText } from './AppText';
 
-interface ListRowProps {
+export interface ListRowProps {
   title: string;
   detail?: string;
   icon?: LucideIcon;
@@ -14,6 +14,10 @@ interface ListRowProps {
   testID?: string;
   /** Beside the row's target, so it may be a control of its own. */
   trailing?: ReactNode;
+  /** At the end of the row's target, and not spoken: a tick or a chevron. */
+  mark?: ReactNode;
+  /** Makes the row a switch or one of several choices, not a button. */
+  toggle?: { role: 'switch' | 'radio'; checked: boolean };
 }
 
 export function ListRow({
@@ -23,6 +27,8 @@ export function ListRow({
   onPress,
   testID,
   trailing,
+  mark,
+  toggle,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const { palette } = useTheme();
@@ -39,13 +45,19 @@ export function ListRow({
           </AppText>
         )}
       </View>
+      {mark && (
+        <View aria-hidden style={styles.mark}>
+          {mark}
+        </View>
+      )}
     </>
   );
   return (
     <View style={styles.row}>
       {onPress ? (
         <Pressable
-          role="button"
+          role={toggle?.role ?? 'button'}
+          aria-checked={toggle?.checked}
           aria-label={detail ? `${title}, ${detail}` : title}
           testID={testID}
           onPress={onPress}
@@ -81,4 +93,5 @@ const useStyles = themed(palette => ({
     paddingVertical: space.s,
   },
   texts: { flex: 1 },
+  mark: { pointerEvents: 'none' },
 }));
