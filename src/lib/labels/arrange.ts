@@ -1,4 +1,4 @@
-import type { ScreenPoint } from '../camera/look';
+import type { Camera, ScreenPoint } from '../camera/look';
 import type { Caption } from './caption';
 import { clash, type Gaps } from './clash';
 import type { PlannedLabel } from './plan';
@@ -102,8 +102,14 @@ function stack(labels: ShownLabel[]): void {
   }
 }
 
-function ousts(label: ShownLabel, other: ShownLabel): boolean {
+/** Never in the middle half of the screen, where a label must not come and go. */
+function ousts(
+  label: ShownLabel,
+  other: ShownLabel,
+  { widthPt }: Camera,
+): boolean {
   return (
+    Math.abs(other.dot.x - widthPt / 2) > widthPt / 4 &&
     label.subject.role === 'major' &&
     other.subject.role === 'summit' &&
     Math.abs(other.dot.x - label.dot.x) < OUSTING_REACH_PT
@@ -141,7 +147,9 @@ class Arrangement {
         const cost = held ? -1 : blockers.length + (option.pose.sky ? 0 : 1.5);
         return { option, blockers, cost };
       })
-      .filter(({ blockers }) => blockers.every(other => ousts(label, other)))
+      .filter(({ blockers }) =>
+        blockers.every(other => ousts(label, other, this.stage.camera)),
+      )
       .sort((a, b) => a.cost - b.cost);
     if (options.length > 0) {
       const [{ option, blockers }] = options;

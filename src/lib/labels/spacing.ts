@@ -28,7 +28,7 @@ const MIN_DOTS_APART_PT = 9;
 const DOTS_APART_PT_PER_RANK = 9;
 /** Summits this close in rank count as equals. */
 const EVEN_LEAD = 4;
-const LEADERS_APART_PT = 8;
+const LEADERS_APART_PT = 7;
 /** Plates are heavy, so they keep well apart. */
 const PLATES_APART_PT = { across: 28, down: 20 };
 /** No gap below is wider. */
@@ -94,9 +94,9 @@ export function spacingOf(
   const leanPt = telescope ? 0 : Math.min(8, Math.abs(a.yPt - b.yPt) * 0.06);
   const leadersPt = telescope ? 2 : leadersApartPt(a, b) + leanPt;
   const bothInSky: Gaps = {
-    acrossPt: 10 * share,
+    acrossPt: 9 * share,
     downPt: 0.5,
-    besideLeaderPt: (telescope ? 4 : 5.5 * share) + leanPt,
+    besideLeaderPt: (telescope ? 4 : 5 * share) + leanPt,
     beyondLeaderPt: 0.5,
     leadersPt,
   };

@@ -20,9 +20,11 @@ export const ATLAS_HEIGHT_PX = 1024;
 const MAX_SPRITE_PX = { width: 1280, height: 160 };
 /** Shelves come in steps of this height, so that similar sprites share one. */
 const SHELF_STEP_PX = 8;
+/** Cleared round each sprite, or filtering would pick up what lay there before. */
+const GUTTER_PX = 1;
 const NO_SPRITE: Sprite = { x: 0, y: 0, width: 0, height: 0 };
 
-/** Paints each picture once, on first use, into one texture. Pictures need a clear rim. */
+/** Paints each picture once, on first use, into one texture. */
 export class SpriteAtlas {
   readonly texture: WebGLTexture;
   /** Also good for measuring text. */
@@ -43,6 +45,7 @@ export class SpriteAtlas {
     if (!canvas) {
       throw new Error('Labels need a 2D canvas, and none could be made.');
     }
+    canvas.translate(GUTTER_PX, GUTTER_PX);
     this.canvas = canvas;
     this.texture = createTexture(gl, {
       width: ATLAS_WIDTH_PX,
@@ -70,27 +73,27 @@ export class SpriteAtlas {
   }
 
   private add({ width, height, paint }: Artwork): Sprite {
-    const sprite = this.reserve(width, height);
-    if (!sprite) {
+    const cell = this.reserve(width + 2 * GUTTER_PX, height + 2 * GUTTER_PX);
+    if (!cell) {
       this.overflowed = true;
       return NO_SPRITE;
     }
     const { gl, canvas } = this;
-    canvas.clearRect(0, 0, width, height);
+    canvas.clearRect(-GUTTER_PX, -GUTTER_PX, cell.width, cell.height);
     paint(canvas);
     gl.bindTexture(gl.TEXTURE_2D, this.texture);
     gl.pixelStorei(gl.UNPACK_PREMULTIPLY_ALPHA_WEBGL, true);
     gl.texSubImage2D(
       gl.TEXTURE_2D,
       0,
-      sprite.x,
-      sprite.y,
+      cell.x,
+      cell.y,
       gl.RGBA,
       gl.UNSIGNED_BYTE,
-      canvas.getImageData(0, 0, width, height),
+      canvas.getImageData(0, 0, cell.width, cell.height),
     );
     gl.pixelStorei(gl.UNPACK_PREMULTIPLY_ALPHA_WEBGL, false);
-    return sprite;
+    return { x: cell.x + GUTTER_PX, y: cell.y + GUTTER_PX, width, height };
   }
 
   private reserve(width: number, height: number): Sprite | null {
