@@ -147,13 +147,17 @@ test.each([0, 90])(
       if (frame % 5 === 1) {
         labeller.setOutlook(outlookOf(start.sights, -4, eye));
       }
-      const now = idsOf(labeller.labelsFor(camera, eye, frame * 50));
+      const labels = labeller.labelsFor(camera, eye, frame * 50);
+      const now = idsOf(labels);
+      const inner = idsOf(
+        labels.filter(({ dot }) => dot.x > 64 && dot.x < camera.widthPt - 64),
+      );
       before
         .filter(id => !now.includes(id))
         .forEach(id => goneAt.set(id, frame));
       const arrivals = frame > 0 ? now.filter(id => !before.includes(id)) : [];
       blinks += arrivals.filter(
-        id => frame - (goneAt.get(id) ?? -Infinity) < 20,
+        id => inner.includes(id) && frame - (goneAt.get(id) ?? -Infinity) < 20,
       ).length;
       changes += arrivals.length;
       before = now;

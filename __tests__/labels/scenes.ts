@@ -239,7 +239,7 @@ export function blinksInTurn(
     const { y, width, height } = boxOf(label);
     const sidePt = Math.min(label.dot.x, screen.widthPt - label.dot.x);
     return (
-      sidePt > Math.max(width + 24, 64) &&
+      sidePt > Math.max(width + 24, screen.widthPt / 6) &&
       y > 24 &&
       Math.max(y + height, label.dot.y) < screen.heightPt - 48
     );

@@ -57,7 +57,7 @@ interface Sector {
   skyRefusals: number;
 }
 
-/** What having had a label adds to the rank unless the plan is made afresh. */
+/** What having had a label adds to the rank while the eye travels. */
 const INCUMBENT_BONUS = 2;
 const MAJOR_BONUS = 2.5;
 const SECTOR_PT = 96;
@@ -167,7 +167,7 @@ export class Plan {
 
   private favoured(subject: Subject): Subject {
     const role = this.earlier.get(subject.id)?.subject.role;
-    if (this.request.occasion === 'afresh' || !role) {
+    if (this.request.occasion !== 'travel' || !role) {
       return subject;
     }
     const bonus = role === 'major' ? MAJOR_BONUS : INCUMBENT_BONUS;
