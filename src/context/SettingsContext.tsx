@@ -30,7 +30,9 @@ export type Settings = v.InferOutput<typeof SettingsSchema>;
 
 interface SettingsAccess {
   settings: Settings;
-  /** Applies at once. Resolves to whether the change was also stored. */
+  /** What the user has set; the rest follows the phone or the defaults. */
+  chosen: Partial<Settings>;
+  /** Applies at once; `undefined` takes a choice back. Resolves to whether the change was also stored. */
   change(partial: Partial<Settings>): Promise<boolean>;
 }
 
@@ -49,21 +51,32 @@ function defaultSettings(): Settings {
   };
 }
 
+function withoutUndefined(partial: Partial<Settings>): Partial<Settings> {
+  return Object.fromEntries(
+    Object.entries(partial).filter(([, value]) => value !== undefined),
+  );
+}
+
 /** Only the user's own choices are stored, so the rest keep following the phone. */
 export function SettingsProvider({
   children,
 }: PropsWithChildren): ReactElement {
-  const [settings, setSettings] = useState(defaultSettings);
+  const [defaults] = useState(defaultSettings);
+  const [chosen, setChosen] = useState<Partial<Settings>>({});
   const [loading] = useState(() =>
     loadPreference(STORAGE_KEY, v.partial(SettingsSchema)),
   );
-  const chosen = useRef<Partial<Settings>>({});
+  const latest = useRef(chosen);
+  const settings = useMemo(
+    () => ({ ...defaults, ...chosen }),
+    [defaults, chosen],
+  );
 
   useEffect(() => {
     loading.then(stored => {
       if (stored) {
-        chosen.current = { ...stored, ...chosen.current };
-        setSettings(current => ({ ...current, ...chosen.current }));
+        latest.current = { ...stored, ...latest.current };
+        setChosen(withoutUndefined(latest.current));
       }
     });
   }, [loading]);
@@ -75,14 +88,15 @@ export function SettingsProvider({
   const access = useMemo<SettingsAccess>(
     () => ({
       settings,
+      chosen,
       async change(partial) {
-        chosen.current = { ...chosen.current, ...partial };
-        setSettings(current => ({ ...current, ...partial }));
+        latest.current = { ...latest.current, ...partial };
+        setChosen(withoutUndefined(latest.current));
         await loading;
-        return savePreference(STORAGE_KEY, chosen.current);
+        return savePreference(STORAGE_KEY, latest.current);
       },
     }),
-    [settings, loading],
+    [settings, chosen, loading],
   );
 
   return (

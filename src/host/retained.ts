@@ -1,3 +1,4 @@
+import { Watched } from '../lib/signals';
 import type { ToPage } from '../panorama/messages';
 import type { PageLink } from './pageLink';
 import type { Progress } from './progress';
@@ -7,6 +8,8 @@ import type { Progress } from './progress';
  * new page. Pieces are replayed in the order in which they were made.
  */
 export class Retained<Value> {
+  /** Undefined until it is first set. */
+  readonly value = new Watched<Value | undefined>(undefined);
   private message: ToPage | null = null;
 
   /** With `progress`, a change keeps the view busy until the page says that it is drawn. */
@@ -23,6 +26,7 @@ export class Retained<Value> {
     if (JSON.stringify(message) !== JSON.stringify(this.message)) {
       this.message = message;
       this.send(message);
+      this.value.set(value);
     }
   }
 

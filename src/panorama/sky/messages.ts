@@ -1,0 +1,2 @@
+/** Shows or hides the sky map's grid. */
+export type ToSky = { type: 'skyGrid'; shown: boolean };
