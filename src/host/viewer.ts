@@ -1,7 +1,7 @@
 import type { Move, PanoramaEvents } from '../context/panoramaApi';
 import { DEFAULT_LOOK, type Look } from '../lib/camera/look';
 import { distanceM } from '../lib/geodesy/earth';
-import { Watched, type Emitter } from '../lib/signals';
+import { Emitter, Watched, type StopListening } from '../lib/signals';
 import type {
   EyeHeight,
   Standpoint,
@@ -27,6 +27,9 @@ export class Viewer {
   private lift: EyeHeight | null = null;
   /** Until these reach the page, its reports are about the place that was left. */
   private leapsOnTheWay = 0;
+  /** The page chooses the viewpoint, as on a tour. */
+  private handedOver = false;
+  private readonly takings = new Emitter<{ taken: undefined }>();
 
   constructor(
     private readonly link: PageLink,
@@ -36,7 +39,7 @@ export class Viewer {
     link.on('lost', () => this.labels.set(NO_LABELS));
     link.on('ready', () => {
       this.leapsOnTheWay = 0;
-      this.show(this.viewpoint.get(), 'jump', this.look.get());
+      this.send(this.viewpoint.get(), 'jump', this.look.get());
     });
     link.on('view', ({ look, labels }) => {
       if (this.leapsOnTheWay === 0) {
@@ -46,6 +49,9 @@ export class Viewer {
     });
     link.on('standpoint', ({ viewpoint, standpoint }) => {
       if (this.leapsOnTheWay === 0) {
+        if (this.handedOver) {
+          this.viewpoint.set(viewpoint);
+        }
         this.standpoint.set(standpoint);
         events.emit('stood', { viewpoint, standpoint });
       }
@@ -72,8 +78,40 @@ export class Viewer {
     }
   }
 
+  /** A move after which the viewpoint follows the page's eye, until the view is taken back. */
+  handOver(viewpoint: Viewpoint): void {
+    this.lift = null;
+    this.handedOver = true;
+    this.forgetIfFar(viewpoint);
+    this.viewpoint.set(viewpoint);
+    this.events.emit('moved', { viewpoint, travel: 'fly', cause: 'choice' });
+  }
+
+  /** Called just before the app moves or turns the view. */
+  onTaken(listener: () => void): StopListening {
+    return this.takings.on('taken', listener);
+  }
+
   /** Changes the view without telling of a move, as when the app opens. */
   show(
+    viewpoint: Viewpoint | null,
+    travel: Travel,
+    look?: Partial<Look>,
+  ): void {
+    this.handedOver &&= !viewpoint;
+    this.takings.emit('taken', undefined);
+    this.send(viewpoint, travel, look);
+  }
+
+  private forgetIfFar(viewpoint: Viewpoint): void {
+    const left = this.viewpoint.get();
+    if (left && distanceM(left, viewpoint) > SAME_SPOT_M) {
+      this.standpoint.set(null);
+      this.labels.set(NO_LABELS);
+    }
+  }
+
+  private send(
     viewpoint: Viewpoint | null,
     travel: Travel,
     look?: Partial<Look>,
@@ -84,14 +122,8 @@ export class Viewer {
       messages.push({ type: 'look', look, animate: travel !== 'jump' });
     }
     if (viewpoint) {
-      const left = this.viewpoint.get();
-      if (
-        travel !== 'glide' &&
-        left &&
-        distanceM(left, viewpoint) > SAME_SPOT_M
-      ) {
-        this.standpoint.set(null);
-        this.labels.set(NO_LABELS);
+      if (travel !== 'glide') {
+        this.forgetIfFar(viewpoint);
       }
       this.viewpoint.set(viewpoint);
       messages.push({ type: 'viewpoint', viewpoint, travel });

@@ -17,13 +17,22 @@ const LONGEST_FLIGHT_M = 30_000;
 const GLIDE_STRETCH = 1.2;
 const GLIDE_MS = { least: 400, most: 3000 };
 
+/** The viewpoint of an eye in the air. */
+export function hoveringAt({ lat, lon, eleM }: GeoPoint): Viewpoint {
+  return { lat, lon, height: { kind: 'altitude', eleM }, snapM: 0 };
+}
+
 /** Finds where a viewpoint puts the eye, and takes the eye there. */
 export class Traveller {
   reducedMotion = false;
   /** Null until the first viewpoint has been found. */
   eye: GeoPoint | null = null;
+  /** The last one asked for, or the one that the eye has been carried to. */
+  viewpoint: Viewpoint | null = null;
   private path: EyePath | null = null;
-  private viewpoint: Viewpoint | null = null;
+  private carried = false;
+  private tellings = 0;
+  private told = 0;
   private tickets = 0;
   private answered = 0;
   private askedAtMs = 0;
@@ -40,7 +49,7 @@ export class Traveller {
   }
 
   get moving(): boolean {
-    return this.path !== null;
+    return this.path !== null || this.carried;
   }
 
   /** Where the flight under way ends. */
@@ -53,6 +62,7 @@ export class Traveller {
     const sinceLastMs = performance.now() - this.askedAtMs;
     this.askedAtMs += sinceLastMs;
     this.viewpoint = viewpoint;
+    this.carried = false;
     const standpoint = await this.worker.call('stand', viewpoint);
     const to = standpoint.eye;
     const awayM = this.eye ? separationM(this.eye, to) : Infinity;
@@ -93,8 +103,34 @@ export class Traveller {
 
   /** Stands again on the same viewpoint, after the terrain has changed. */
   resettle(): void {
-    if (this.viewpoint) {
+    if (this.viewpoint && !this.carried) {
       this.goTo(this.viewpoint, this.path ? 'glide' : 'jump');
+    }
+  }
+
+  /** Puts the eye there for this frame. It counts as moving until it is set down. */
+  carry(eye: GeoPoint): void {
+    // Whatever `goTo` is still deciding has been overtaken.
+    this.answered = this.deciding ? ++this.tickets : this.tickets;
+    this.path = null;
+    this.carried = true;
+    this.eye = eye;
+    this.viewpoint = hoveringAt(eye);
+  }
+
+  setDown(): void {
+    this.carried = false;
+  }
+
+  /** Tells the app where the eye has been carried to. */
+  async tellWhere(): Promise<void> {
+    const { viewpoint, tickets } = this;
+    const telling = ++this.tellings;
+    const standpoint =
+      viewpoint && (await this.worker.call('stand', viewpoint));
+    if (standpoint && tickets === this.tickets && telling > this.told) {
+      this.told = telling;
+      this.toApp({ type: 'standpoint', viewpoint, standpoint });
     }
   }
 

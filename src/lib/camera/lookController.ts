@@ -97,6 +97,11 @@ export class LookController {
     }
   }
 
+  /** Adds a tour's turn to whatever the user is doing. */
+  steer(turn: Turn): void {
+    this.coast(turn, 1);
+  }
+
   /** Brings `camera` up to this moment. True while it wants another frame. */
   advance(nowMs: number): boolean {
     const sweeping = this.sweeps.advance(nowMs);
