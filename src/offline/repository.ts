@@ -94,6 +94,8 @@ export interface Repository {
   markers: MarkerRecords;
   tileSources: TileSourceRecords;
   placeInfo: PlaceInfoRecords;
+  /** All of them or none. */
+  saveTogether(tracks: Track[], markers: Marker[]): Promise<void>;
 }
 
 export type RepositoryProblem = 'tooNew' | 'unreadable';

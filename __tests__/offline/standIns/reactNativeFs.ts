@@ -10,6 +10,7 @@ export const disk = {
 
 export const DocumentDirectoryPath = '/app/files';
 export const LibraryDirectoryPath = '/app/Library';
+export const CachesDirectoryPath = '/app/cache';
 export const MainBundlePath = '/app/bundle';
 
 const missing = path =>
@@ -42,6 +43,27 @@ export async function writeFile(path, text, encoding) {
 
 export const readFile = async (path, encoding) =>
   contentOf(path).toString(encoding);
+
+/** Like Android's, it fails past the end. */
+export async function read(path, length, position, encoding) {
+  const part = contentOf(path).subarray(position, position + length);
+  if (part.length === 0) {
+    throw new Error('length=1; regionStart=0; regionLength=-1');
+  }
+  return part.toString(encoding);
+}
+
+export const stat = async path => ({ size: contentOf(path).length });
+
+export async function copyFile(from, to) {
+  if (disk.files.has(to) || !disk.folders.has(posix.dirname(to))) {
+    throw new Error(`“${from}” couldn’t be copied to “${to}”`);
+  }
+  disk.files.set(to, contentOf(from));
+}
+
+/** The user cancels, unless a test says what they pick. */
+export const pickFile = jest.fn(async (): Promise<string[]> => []);
 
 export const hash = async (path, algorithm) =>
   createHash(algorithm).update(contentOf(path)).digest('hex');

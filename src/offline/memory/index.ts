@@ -62,6 +62,10 @@ export function memoryRepository(): Repository {
       },
       remove: remover(markers),
     },
+    async saveTogether(savedTracks, savedMarkers) {
+      savedTracks.forEach(track => tracks.set(track.id, copy(track)));
+      savedMarkers.forEach(marker => markers.set(marker.id, copy(marker)));
+    },
     tileSources: {
       list: async () => copy([...tileSources.values()]),
       async save(source) {

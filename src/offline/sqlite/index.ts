@@ -6,11 +6,11 @@ import type {
 import { RepositoryUnavailable, type Repository } from '../repository';
 import { areaRecords } from './areas';
 import { chunkRecords } from './chunks';
-import { markerRecords } from './markers';
+import { markerRecords, markerWrite } from './markers';
 import { placeInfoRecords } from './placeInfo';
 import { migrate } from './schema';
 import { tileSourceRecords } from './tileSources';
-import { trackRecords } from './tracks';
+import { trackRecords, trackWrites } from './tracks';
 
 async function openMigrated(
   open: () => Promise<SqlDatabase>,
@@ -35,7 +35,13 @@ export function sqliteRepository(open: () => Promise<SqlDatabase>): Repository {
   const database: SqlAccess = {
     query: async <Row>(sql: string, params?: SqlValue[]): Promise<Row[]> =>
       (await opened()).query<Row>(sql, params),
-    write: async statements => (await opened()).write(statements),
+    async write(statements) {
+      const connection = await opened();
+      // op-sqlite refuses an empty batch.
+      if (statements.length > 0) {
+        await connection.write(statements);
+      }
+    },
   };
   return {
     areas: areaRecords(database),
@@ -44,5 +50,10 @@ export function sqliteRepository(open: () => Promise<SqlDatabase>): Repository {
     markers: markerRecords(database),
     tileSources: tileSourceRecords(database),
     placeInfo: placeInfoRecords(database),
+    saveTogether: async (tracks, markers) =>
+      database.write([
+        ...(await trackWrites(tracks)),
+        ...markers.map(markerWrite),
+      ]),
   };
 }

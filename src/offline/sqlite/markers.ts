@@ -1,6 +1,14 @@
-import type { SqlAccess } from '../../device/sqlDatabase';
+import type { SqlAccess, SqlStatement } from '../../device/sqlDatabase';
 import type { Marker } from '../../lib/records';
 import type { MarkerRecords } from '../repository';
+
+export function markerWrite(marker: Marker): SqlStatement {
+  const { id, name, colour, lat, lon, eleM, createdAt } = marker;
+  return [
+    'INSERT OR REPLACE INTO markers VALUES (?, ?, ?, ?, ?, ?, ?)',
+    [id, name, colour, lat, lon, eleM, createdAt],
+  ];
+}
 
 export function markerRecords(database: SqlAccess): MarkerRecords {
   return {
@@ -10,17 +18,7 @@ export function markerRecords(database: SqlAccess): MarkerRecords {
          FROM markers ORDER BY created_at DESC, id`,
       ),
 
-    async save(markers) {
-      // op-sqlite refuses an empty batch.
-      if (markers.length > 0) {
-        await database.write(
-          markers.map(({ id, name, colour, lat, lon, eleM, createdAt }) => [
-            'INSERT OR REPLACE INTO markers VALUES (?, ?, ?, ?, ?, ?, ?)',
-            [id, name, colour, lat, lon, eleM, createdAt],
-          ]),
-        );
-      }
-    },
+    save: markers => database.write(markers.map(markerWrite)),
 
     remove: id => database.write([['DELETE FROM markers WHERE id = ?', [id]]]),
   };

@@ -11,8 +11,10 @@ const SELECT_SUMMARY = `SELECT id, name, imported_at AS importedAt,
 
 type PackedPoint = [number, number, number | null, number | null];
 
+type Pace = (points: number) => Promise<void>;
+
 /** Returns a function that lets the screen draw once it has counted a block of points. */
-function pacer(): (points: number) => Promise<void> {
+function pacer(): Pace {
   let sincePause = 0;
   return async points => {
     sincePause += points;
@@ -23,9 +25,11 @@ function pacer(): (points: number) => Promise<void> {
   };
 }
 
-async function blockInserts({ id, segments }: Track): Promise<SqlStatement[]> {
+async function blockInserts(
+  { id, segments }: Track,
+  pace: Pace,
+): Promise<SqlStatement[]> {
   const inserts: SqlStatement[] = [];
-  const pace = pacer();
   for (const [segment, points] of segments.entries()) {
     // An empty segment gets one empty block.
     for (let at = 0; at === 0 || at < points.length; at += BLOCK_POINTS) {
@@ -47,6 +51,20 @@ function deletes(id: string): SqlStatement[] {
     ['DELETE FROM tracks WHERE id = ?', [id]],
     ['DELETE FROM track_blocks WHERE track_id = ?', [id]],
   ];
+}
+
+export async function trackWrites(tracks: Track[]): Promise<SqlStatement[]> {
+  const writes: SqlStatement[][] = [];
+  const pace = pacer();
+  for (const track of tracks) {
+    const { id, name, importedAt, distanceM, ascentM } = track;
+    const summary: SqlStatement = [
+      'INSERT INTO tracks VALUES (?, ?, ?, ?, ?)',
+      [id, name, importedAt, distanceM, ascentM],
+    ];
+    writes.push(deletes(id), [summary], await blockInserts(track, pace));
+  }
+  return writes.flat();
 }
 
 export function trackRecords(database: SqlAccess): TrackRecords {
@@ -86,17 +104,7 @@ export function trackRecords(database: SqlAccess): TrackRecords {
       return { ...summary, segments };
     },
 
-    async save(track) {
-      const { id, name, importedAt, distanceM, ascentM } = track;
-      await database.write([
-        ...deletes(id),
-        [
-          'INSERT INTO tracks VALUES (?, ?, ?, ?, ?)',
-          [id, name, importedAt, distanceM, ascentM],
-        ],
-        ...(await blockInserts(track)),
-      ]);
-    },
+    save: async track => database.write(await trackWrites([track])),
 
     remove: id => database.write(deletes(id)),
   };
