@@ -19,10 +19,17 @@ interface Recipe {
 
 // Imported only when needed: some load megabytes of data.
 const RECIPES: Recipe[] = [
+  // Before the page, which holds it.
+  {
+    name: 'starCatalogue',
+    inputs: ['scripts/starCatalogue.ts', 'src/lib/sky/catalogue.ts'],
+    write: async () => (await import('./starCatalogue')).writeStarCatalogue(),
+  },
   {
     name: 'panoramaPage',
     inputs: [
       'scripts/buildPage.ts',
+      'src/generated/starCatalogue.json',
       'src/panorama',
       'src/lib',
       'src/styles',
