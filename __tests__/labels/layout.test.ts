@@ -159,7 +159,7 @@ test.each([0, 90])(
       blinks += arrivals.filter(
         id => inner.includes(id) && frame - (goneAt.get(id) ?? -Infinity) < 20,
       ).length;
-      changes += arrivals.length;
+      changes += arrivals.filter(id => inner.includes(id)).length;
       before = now;
       expect(now.length).toBeGreaterThan(7);
     }

@@ -5,10 +5,10 @@ import type { Subject } from './subject';
 /**
  * Why labels are planned anew.
  * - `afresh`: a new place, zoom step or wording. The best choice is what counts.
- * - `tilt`: a row of sky has come or gone. Labels stay, and the sky is filled.
+ * - `adjust`: a row of sky has come or gone, or a summit is aimed at. Labels stay, and the sky is filled.
  * - `travel`: the eye or a mark has moved a little. Labels stay, and few are moved.
  */
-export type Occasion = 'afresh' | 'tilt' | 'travel';
+export type Occasion = 'afresh' | 'adjust' | 'travel';
 
 /** What a label brings to the contest for a place. */
 export interface Claim {
@@ -98,7 +98,7 @@ export function claimSeat(seat: Seat, claim: Claim): boolean {
   const wantsSky =
     !earlier?.sky &&
     suitable[0].sky &&
-    (occasion === 'tilt' || subject.role === 'major');
+    (occasion === 'adjust' || subject.role === 'major');
   const seated =
     earlier && occasion !== 'afresh' && !wantsSky
       ? keepSeat(seat, earlier)

@@ -131,7 +131,8 @@ export class Labeller {
     if (
       this.aim.follow(chart.telescope ? this.places : [], stage, isNamed, nowMs)
     ) {
-      this.replan('travel');
+      this.rest.end();
+      this.replan('adjust');
     }
     if (this.rest.advance(nowMs)) {
       this.replan('travel');
@@ -211,7 +212,7 @@ export class Labeller {
       Math.min(chart.topRow, earlier.topRow) * chart.rowPt <
         this.highestDeg * chart.ptPerDeg + MAX_LEADER_PT
     ) {
-      this.replan('tilt');
+      this.replan('adjust');
     }
     this.screenSize = screenSize;
     this.chart = chart;

@@ -194,7 +194,8 @@ export class Plan {
 
   private offer(subject: Subject, stage: Stage): void {
     const { chart, occasion, poser, aimedId } = this.request;
-    const earlier = this.earlier.get(subject.id)?.pose;
+    const aimed = subject.id === aimedId;
+    const earlier = aimed ? undefined : this.earlier.get(subject.id)?.pose;
     const sector = this.ring.at(subject.direction.bearingDeg);
     const home = poser.homeOf(subject);
     const needsSky = home === 'sky';
@@ -220,8 +221,7 @@ export class Plan {
     }
     const { poses } = entry.seat;
     // The summit aimed at hangs its label below, leaving the sky to its betters.
-    const wanted =
-      subject.id === aimedId ? poses.filter(({ box }) => box.y > 0) : poses;
+    const wanted = aimed ? poses.filter(({ box }) => box.y > 0) : poses;
     const suitable = stage.suitablePoses(subject, wanted);
     if (
       claimSeat(entry.seat, {
