@@ -6,8 +6,9 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { PACK_HOST } from '../config';
+import { PACK_HOST, USER_AGENT } from '../config';
 import * as presence from '../device/appState';
+import { blobBase64 } from '../device/blobBase64';
 import { chunkFiles } from '../device/chunkFiles';
 import * as connection from '../device/network';
 import reliefCatalogue from '../generated/worldReliefIndex.json';
@@ -15,6 +16,7 @@ import { useProvided } from '../hooks/useProvided';
 import type { Area } from '../lib/records';
 import { loadAreaServices, type AreaServices } from '../offline/areaServices';
 import { PackHost } from '../offline/downloads/packHost';
+import { TileServers } from '../offline/imagery/tileServers';
 import { loadWorldRelief } from '../offline/worldRelief';
 import type { ChunkSource, Downloads } from './areasApi';
 import { useRepository } from './RepositoryContext';
@@ -38,6 +40,11 @@ export function AreasProvider({
       repository,
       files: chunkFiles,
       host: new PackHost(PACK_HOST, connection),
+      tileServers: new TileServers({
+        connection,
+        userAgent: USER_AGENT,
+        toBase64: blobBase64,
+      }),
       presence,
       relief: { catalogue: reliefCatalogue, load: loadWorldRelief },
     }).then(loaded => isWanted && setServices(loaded));

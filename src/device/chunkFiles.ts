@@ -23,6 +23,31 @@ function pathOf(id: ContentId): string {
   return `${CHUNKS}/${id[0]}/${id}`;
 }
 
+/** Gives the content's hash. Content that lacks the `expected` one is not kept. */
+async function shelve(
+  draftName: string,
+  base64: string,
+  expected?: string,
+): Promise<string> {
+  const draft = `${INCOMING}/${draftName}`;
+  try {
+    await writeFile(draft, base64, 'base64');
+    const sha256 = await hash(draft, 'sha256');
+    if (expected && sha256 !== expected) {
+      await removeIfPresent(draft);
+    } else {
+      const path = pathOf(contentIdOf(sha256));
+      // iOS refuses to move onto an existing file.
+      await removeIfPresent(path);
+      await moveFile(draft, path);
+    }
+    return sha256;
+  } catch (error) {
+    await removeIfPresent(draft);
+    throw error;
+  }
+}
+
 export const chunkFiles: ChunkFiles = {
   async prepare() {
     await removeIfPresent(INCOMING);
@@ -31,23 +56,11 @@ export const chunkFiles: ChunkFiles = {
   },
 
   async write(sha256, content) {
-    const id = contentIdOf(sha256);
-    const draft = `${INCOMING}/${id}`;
-    try {
-      await writeFile(draft, await blobBase64(content), 'base64');
-      if ((await hash(draft, 'sha256')) !== sha256) {
-        await removeIfPresent(draft);
-        return false;
-      }
-      // iOS refuses to move onto an existing file.
-      await removeIfPresent(pathOf(id));
-      await moveFile(draft, pathOf(id));
-      return true;
-    } catch (error) {
-      await removeIfPresent(draft);
-      throw error;
-    }
+    const base64 = await blobBase64(content);
+    return (await shelve(contentIdOf(sha256), base64, sha256)) === sha256;
   },
+
+  add: async base64 => contentIdOf(await shelve('unnamed', base64)),
 
   async read(id) {
     const path = pathOf(id);

@@ -1,4 +1,4 @@
-import { fromByteArray } from 'base64-js';
+import { fromByteArray, toByteArray } from 'base64-js';
 import { createStore, delMany, get, promisifyRequest, set } from 'idb-keyval';
 import { contentIdOf, type ContentId } from '../lib/downloads/contentId';
 import type { ChunkFiles } from './chunkFilesApi';
@@ -23,6 +23,13 @@ export const chunkFiles: ChunkFiles = {
     }
     await set(contentIdOf(sha256), bytes, contents);
     return true;
+  },
+
+  async add(base64) {
+    const bytes = new Uint8Array(toByteArray(base64)).buffer;
+    const id = contentIdOf(await sha256Of(bytes));
+    await set(id, bytes, contents);
+    return id;
   },
 
   async read(id) {

@@ -6,6 +6,8 @@ export interface ChunkFiles {
   prepare(): Promise<void>;
   /** Stores all of it or nothing. False if the bytes do not have that hash. */
   write(sha256: string, content: Blob): Promise<boolean>;
+  /** Stores content whose hash is not known beforehand. One call at a time. */
+  add(base64: string): Promise<ContentId>;
   /** Base64. Null if the file is gone or no longer matches its name. */
   read(id: ContentId): Promise<string | null>;
   /** Files that are not there are skipped. */

@@ -5,6 +5,8 @@ import { AreaOffers } from './downloads/areaOffers';
 import { DownloadQueue, type Presence } from './downloads/downloadQueue';
 import type { PackHost } from './downloads/packHost';
 import { packStep } from './downloads/packStep';
+import { Imagery } from './imagery/imagery';
+import type { TileServers } from './imagery/tileServers';
 import type { Repository } from './repository';
 
 export interface AreaServices {
@@ -12,12 +14,14 @@ export interface AreaServices {
   chunkSource: DeviceChunkSource;
   downloads: DownloadQueue;
   offers: AreaOffers;
+  imagery: Imagery;
 }
 
 export interface AreaSurroundings {
   repository: Repository;
   files: ChunkFiles;
   host: PackHost;
+  tileServers: TileServers;
   presence: Presence;
   relief: WorldRelief;
 }
@@ -27,16 +31,28 @@ export async function loadAreaServices({
   repository,
   files,
   host,
+  tileServers,
   presence,
   relief,
 }: AreaSurroundings): Promise<AreaServices> {
   const store = new AreaStore(repository, files);
   await store.load();
+  const imagery = new Imagery(repository.tileSources, {
+    store,
+    files,
+    servers: tileServers,
+  });
+  // Unusable records are reported through `store.problem`.
+  await imagery.sources.load().catch(() => undefined);
   const offers = new AreaOffers(host);
-  const steps = [packStep({ host, files, store }, offers)];
+  const steps = [
+    packStep({ host, files, store }, offers),
+    imagery.downloadStep,
+  ];
   return {
     store,
     offers,
+    imagery,
     chunkSource: new DeviceChunkSource(store, files, relief),
     downloads: new DownloadQueue(store, files, steps, presence),
   };

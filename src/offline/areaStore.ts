@@ -1,8 +1,9 @@
+import { byteLength } from 'base64-js';
 import type { ChunkFiles } from '../device/chunkFilesApi';
 import { areaOf } from '../lib/downloads/areas';
 import { SHELVES, type ContentId } from '../lib/downloads/contentId';
 import type { AreaId } from '../lib/pack/area';
-import type { Catalogue } from '../lib/pack/chunkKey';
+import type { Catalogue, ChunkKey } from '../lib/pack/chunkKey';
 import type { Area, AreaState } from '../lib/records';
 import { Emitter, type StopListening } from '../lib/signals';
 import {
@@ -14,6 +15,11 @@ import {
 } from './repository';
 
 export type AreaChange = Partial<Omit<AreaState, 'id' | 'updatedAt'>>;
+
+export interface FetchedTile {
+  key: ChunkKey;
+  base64: string;
+}
 
 const NEW_AREA = {
   name: null,
@@ -33,6 +39,8 @@ export class AreaStore {
   /** Replaced, never changed, as is the catalogue. */
   areas: Area[] = [];
   catalogue: Catalogue = {};
+  /** Grows whenever the stored imagery may have changed. */
+  tilesEdition = 0;
   /** Set when the records cannot be used; nothing is then written or deleted. */
   problem: RepositoryProblem | null = null;
 
@@ -154,7 +162,39 @@ export class AreaStore {
       await this.files.remove(await this.repository.chunks.exclusiveTo(id));
       await this.repository.areas.remove(id);
       this.areas = this.areas.filter(area => area.id !== id);
+      this.tilesEdition++;
       await this.refresh();
+    });
+  }
+
+  /** An imagery source's tiles, in one area or in all. */
+  tiles(sourceId: string, id?: AreaId): Promise<Catalogue> {
+    return this.inTurn(() => this.repository.chunks.catalogue(sourceId, id));
+  }
+
+  /** Does nothing if the area has been removed. */
+  addTiles(id: AreaId, sourceId: string, tiles: FetchedTile[]): Promise<void> {
+    return this.inTurn(async () => {
+      if (!this.area(id) || tiles.length === 0) {
+        return;
+      }
+      const written: ListedChunk[] = [];
+      for (const { key, base64 } of tiles) {
+        const contentId = await this.files.add(base64);
+        written.push({ key, contentId, bytes: byteLength(base64) });
+      }
+      await this.repository.chunks.addStored(id, sourceId, written);
+      this.tilesEdition++;
+      await this.refresh();
+    });
+  }
+
+  removeTiles(sourceId: string): Promise<void> {
+    return this.inTurn(async () => {
+      const unneeded = await this.repository.chunks.dropOrigin(sourceId);
+      this.tilesEdition++;
+      await this.refresh();
+      await this.files.remove(unneeded);
     });
   }
 
@@ -194,6 +234,7 @@ export class AreaStore {
   private async record(ids: ContentId[], done: boolean): Promise<void> {
     if (ids.length > 0) {
       await this.repository.chunks.setDone(ids, done);
+      this.tilesEdition += Number(!done);
       await this.refresh();
     }
   }

@@ -44,14 +44,26 @@ export interface ChunkRecords {
     chunks: ListedChunk[],
   ): Promise<void>;
   needed(areaId: AreaId): Promise<AreaChunk[]>;
+  /** Adds chunks whose files are written to what the area has from that origin. */
+  addStored(
+    areaId: AreaId,
+    origin: string,
+    chunks: ListedChunk[],
+  ): Promise<void>;
+  /** Forgets it in every area. Returns the content that no area needs any more. */
+  dropOrigin(origin: string): Promise<ContentId[]>;
   /** Returns the content that no area needs any more. */
   dropOutdated(areaId: AreaId): Promise<ContentId[]>;
+  /** Imagery is listed only while it is stored, so that its loss leaves an area whole. */
   setDone(ids: ContentId[], done: boolean): Promise<void>;
   /** Content that this area alone lists, done or not. */
   exclusiveTo(areaId: AreaId): Promise<ContentId[]>;
   onShelf(shelf: string): Promise<{ id: ContentId; done: boolean }[]>;
-  /** The stored content of each key; where areas differ, that of the latest list. */
-  catalogue(): Promise<Catalogue>;
+  /**
+   * The stored content of each key from an origin, by default the pack host, in one
+   * area or in all. Where areas differ, that of the latest list.
+   */
+  catalogue(origin?: string, areaId?: AreaId): Promise<Catalogue>;
   storageUse(): Promise<StorageUse>;
 }
 

@@ -7,6 +7,7 @@ import { contentIdOf } from '../../../src/lib/downloads/contentId';
 import { Watched } from '../../../src/lib/signals';
 import { loadAreaServices } from '../../../src/offline/areaServices';
 import { PackHost } from '../../../src/offline/downloads/packHost';
+import { TileServers } from '../../../src/offline/imagery/tileServers';
 import { sqliteRepository } from '../../../src/offline/sqlite';
 
 export const RELIEF_KEY = 'elevation/4/8/5';
@@ -59,6 +60,11 @@ export async function makeDevice(hostUrl: string) {
         }
         return sha256(bytes) === hash;
       },
+      async add(base64) {
+        const bytes = Buffer.from(base64, 'base64');
+        await files.write(sha256(bytes), new Blob([bytes]));
+        return contentIdOf(sha256(bytes));
+      },
       async read(id) {
         const bytes = device.files.get(id);
         return bytes && sha256(bytes).startsWith(id)
@@ -75,6 +81,14 @@ export async function makeDevice(hostUrl: string) {
         [...device.files.keys()].filter(id => id.startsWith(shelf)),
       freeBytes: async () => device.freeBytes,
     };
+    const connection = {
+      isOnline: device.online.get,
+      onConnectionChange: device.online.watch,
+      fetchFresh: (url, headers, signal) =>
+        device.online.get() && isAlive
+          ? fetch(url, { headers, signal })
+          : Promise.reject(new TypeError('Network request failed')),
+    };
     const services = await loadAreaServices({
       files,
       repository: sqliteRepository(async () => ({
@@ -85,18 +99,18 @@ export async function makeDevice(hostUrl: string) {
         },
         close() {},
       })),
-      host: new PackHost(
-        hostUrl,
-        {
-          isOnline: device.online.get,
-          onConnectionChange: device.online.watch,
-          fetchFresh: (url, headers, signal) =>
-            device.online.get() && isAlive
-              ? fetch(url, { headers, signal })
-              : Promise.reject(new TypeError('Network request failed')),
-        },
-        { answerMs, slowestBytesPerMs: Infinity, retryDelaysMs: [1, 2] },
-      ),
+      host: new PackHost(hostUrl, connection, {
+        answerMs,
+        slowestBytesPerMs: Infinity,
+        retryDelaysMs: [1, 2],
+      }),
+      tileServers: new TileServers({
+        connection,
+        userAgent: 'MountainMap/test',
+        toBase64: async blob =>
+          Buffer.from(await blob.arrayBuffer()).toString('base64'),
+        timeLimitMs: answerMs,
+      }),
       presence: {
         isForeground: device.foreground.get,
         onForegroundChange: device.foreground.watch,
@@ -109,6 +123,7 @@ export async function makeDevice(hostUrl: string) {
     const close = services.downloads.open();
     const app = {
       ...services,
+      connection,
       area: id => services.store.area(id)!,
       kill() {
         isAlive = false;

@@ -29,7 +29,7 @@ export interface Presence {
 }
 
 /** Phones overstate their free space: writes fail before it reaches 0. */
-const NEARLY_FULL_BYTES = 200 * 1024 * 1024;
+export const NEARLY_FULL_BYTES = 200 * 1024 * 1024;
 
 interface Run {
   areaId: AreaId;

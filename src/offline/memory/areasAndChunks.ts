@@ -3,7 +3,7 @@ import type { ContentId } from '../../lib/downloads/contentId';
 import type { AreaId } from '../../lib/pack/area';
 import { parseChunkKey } from '../../lib/pack/chunkKey';
 import type { AreaState } from '../../lib/records';
-import type { ListedChunk, Repository } from '../repository';
+import { PACK_ORIGIN, type ListedChunk, type Repository } from '../repository';
 
 interface Need extends ListedChunk {
   areaId: AreaId;
@@ -40,6 +40,21 @@ export function memoryAreasAndChunks(): Pick<Repository, 'areas' | 'chunks'> {
     stored = idsOf(needs.filter(isDone));
   }
 
+  function listed(
+    areaId: AreaId,
+    origin: string,
+    chunks: ListedChunk[],
+  ): Need[] {
+    const listing = ++listings;
+    return chunks.map((c, index) => ({ ...c, areaId, origin, index, listing }));
+  }
+
+  function drop(matches: (need: Need) => boolean): ContentId[] {
+    const unneeded = idsOf(listedOnlyBy(matches));
+    keep(needs.filter(need => !matches(need)));
+    return [...unneeded];
+  }
+
   return {
     areas: {
       list: async () =>
@@ -59,25 +74,23 @@ export function memoryAreasAndChunks(): Pick<Repository, 'areas' | 'chunks'> {
     },
     chunks: {
       async setNeeded(areaId, origin, chunks) {
-        const listing = ++listings;
         const isReplaced = (need: Need): boolean =>
           need.areaId === areaId && need.origin === origin;
-        const listed = new Set(chunks.map(c => `${c.key} ${c.contentId}`));
+        const kept = new Set(chunks.map(c => `${c.key} ${c.contentId}`));
         const outdated = needs
           .filter(need => isReplaced(need) && isDone(need))
-          .filter(need => !listed.has(`${need.key} ${need.contentId}`));
+          .filter(need => !kept.has(`${need.key} ${need.contentId}`));
         keep([
           ...outdated.map(need => ({ ...need, listing: 0 })),
           ...needs.filter(need => !isReplaced(need)),
-          ...chunks.map((c, index) => ({
-            ...c,
-            areaId,
-            origin,
-            index,
-            listing,
-          })),
+          ...listed(areaId, origin, chunks),
         ]);
       },
+      async addStored(areaId, origin, chunks) {
+        chunks.forEach(chunk => stored.add(chunk.contentId));
+        keep([...needs, ...listed(areaId, origin, chunks)]);
+      },
+      dropOrigin: async origin => drop(need => need.origin === origin),
       needed: async areaId =>
         current(areaId).map(({ key, contentId, bytes, index }) => ({
           areaId,
@@ -88,16 +101,15 @@ export function memoryAreasAndChunks(): Pick<Repository, 'areas' | 'chunks'> {
           bytes,
           done: stored.has(contentId),
         })),
-      async dropOutdated(areaId) {
-        const isOutdated = (need: Need): boolean =>
-          need.areaId === areaId && need.listing === 0;
-        const unneeded = idsOf(listedOnlyBy(isOutdated));
-        keep(needs.filter(need => !isOutdated(need)));
-        return [...unneeded];
-      },
+      dropOutdated: async areaId =>
+        drop(need => need.areaId === areaId && need.listing === 0),
       async setDone(ids, done) {
         ids.forEach(id => (done ? stored.add(id) : stored.delete(id)));
-        keep(needs);
+        keep(
+          needs.filter(
+            need => done || need.origin === PACK_ORIGIN || isDone(need),
+          ),
+        );
       },
       exclusiveTo: async areaId => [
         ...idsOf(listedOnlyBy(need => need.areaId === areaId)),
@@ -107,9 +119,12 @@ export function memoryAreasAndChunks(): Pick<Repository, 'areas' | 'chunks'> {
           .filter(id => id.startsWith(shelf))
           .map(id => ({ id, done: stored.has(id) })),
       // Needs are kept in the order of their listings, so the latest comes last and wins.
-      catalogue: async () =>
+      catalogue: async (origin = PACK_ORIGIN, areaId) =>
         Object.fromEntries(
-          needs.filter(isDone).map(need => [need.key, need.contentId]),
+          needs
+            .filter(need => isDone(need) && need.origin === origin)
+            .filter(need => !areaId || need.areaId === areaId)
+            .map(need => [need.key, need.contentId]),
         ),
       storageUse: async () => ({
         totalBytes: bytesOf(needs.filter(isDone)),

@@ -3,7 +3,11 @@ import type { ContentId } from '../../lib/downloads/contentId';
 import type { AreaId } from '../../lib/pack/area';
 import { parseChunkKey } from '../../lib/pack/chunkKey';
 import type { AreaChunk } from '../../lib/records';
-import type { ChunkRecords, ListedChunk } from '../repository';
+import {
+  PACK_ORIGIN,
+  type ChunkRecords,
+  type ListedChunk,
+} from '../repository';
 
 export const FORGET_UNNEEDED: SqlStatement = [
   'DELETE FROM chunks WHERE id NOT IN (SELECT chunk_id FROM area_chunks)',
@@ -12,25 +16,58 @@ export const FORGET_UNNEEDED: SqlStatement = [
 type ChunkRow = ListedChunk & { position: number; done: number };
 
 // Lists cross to SQLite as one JSON text: hundreds of statements would cost far more.
+function listing(
+  areaId: AreaId,
+  origin: string,
+  chunks: ListedChunk[],
+): SqlStatement[] {
+  const list = JSON.stringify(
+    chunks.map(({ key, contentId, bytes }) => [key, contentId, bytes]),
+  );
+  return [
+    [
+      `INSERT OR REPLACE INTO area_chunks
+       SELECT ?, ?, value ->> 0, value ->> 1, key,
+         (SELECT coalesce(max(listing), 0) + 1 FROM area_chunks)
+       FROM json_each(?)`,
+      [areaId, origin, list],
+    ],
+    [
+      `INSERT OR IGNORE INTO chunks (id, bytes)
+       SELECT value ->> 1, value ->> 2 FROM json_each(?)`,
+      [list],
+    ],
+  ];
+}
+
+function marking(ids: ContentId[], done: boolean): SqlStatement {
+  return [
+    'UPDATE chunks SET done = ? WHERE id IN (SELECT value FROM json_each(?))',
+    [Number(done), JSON.stringify(ids)],
+  ];
+}
+
+const FORGET_LOST_IMAGERY: SqlStatement = [
+  'DELETE FROM area_chunks WHERE origin <> ? AND chunk_id IN (SELECT id FROM chunks WHERE NOT done)',
+  [PACK_ORIGIN],
+];
+
 export function chunkRecords(database: SqlAccess): ChunkRecords {
   /** Content that only the rows meeting `condition` list. */
   async function listedOnlyWhere(
     condition: string,
-    areaId: AreaId,
+    value: string,
   ): Promise<ContentId[]> {
     const rows = await database.query<{ id: ContentId }>(
       `SELECT chunk_id AS id FROM area_chunks
        GROUP BY chunk_id HAVING min(${condition})`,
-      [areaId],
+      [value],
     );
     return rows.map(row => row.id);
   }
 
   return {
     setNeeded(areaId, origin, chunks) {
-      const list = JSON.stringify(
-        chunks.map(({ key, contentId, bytes }) => [key, contentId, bytes]),
-      );
       return database.write([
         [
           `DELETE FROM area_chunks WHERE area_id = ? AND origin = ?
@@ -41,20 +78,27 @@ export function chunkRecords(database: SqlAccess): ChunkRecords {
           'UPDATE area_chunks SET listing = 0 WHERE area_id = ? AND origin = ?',
           [areaId, origin],
         ],
-        [
-          `INSERT OR REPLACE INTO area_chunks
-           SELECT ?, ?, value ->> 0, value ->> 1, key,
-             (SELECT coalesce(max(listing), 0) + 1 FROM area_chunks)
-           FROM json_each(?)`,
-          [areaId, origin, list],
-        ],
-        [
-          `INSERT OR IGNORE INTO chunks (id, bytes)
-           SELECT value ->> 1, value ->> 2 FROM json_each(?)`,
-          [list],
-        ],
+        ...listing(areaId, origin, chunks),
         FORGET_UNNEEDED,
       ]);
+    },
+
+    addStored: (areaId, origin, chunks) =>
+      database.write([
+        ...listing(areaId, origin, chunks),
+        marking(
+          chunks.map(chunk => chunk.contentId),
+          true,
+        ),
+      ]),
+
+    async dropOrigin(origin) {
+      const unneeded = await listedOnlyWhere('origin = ?', origin);
+      await database.write([
+        ['DELETE FROM area_chunks WHERE origin = ?', [origin]],
+        FORGET_UNNEEDED,
+      ]);
+      return unneeded;
     },
 
     async needed(areaId) {
@@ -89,10 +133,8 @@ export function chunkRecords(database: SqlAccess): ChunkRecords {
 
     setDone: (ids, done) =>
       database.write([
-        [
-          'UPDATE chunks SET done = ? WHERE id IN (SELECT value FROM json_each(?))',
-          [Number(done), JSON.stringify(ids)],
-        ],
+        marking(ids, done),
+        ...(done ? [] : [FORGET_LOST_IMAGERY, FORGET_UNNEEDED]),
       ]),
 
     exclusiveTo: areaId => listedOnlyWhere('area_id = ?', areaId),
@@ -105,12 +147,14 @@ export function chunkRecords(database: SqlAccess): ChunkRecords {
       return rows.map(({ id, done }) => ({ id, done: done === 1 }));
     },
 
-    async catalogue() {
+    async catalogue(origin = PACK_ORIGIN, areaId) {
       // Beside max(), SQLite takes the other columns from the row that has it.
       const [{ json }] = await database.query<{ json: string }>(
         `SELECT json_group_object(key, chunk_id) AS json FROM (
            SELECT key, chunk_id, max(listing)
-           FROM area_chunks JOIN chunks ON id = chunk_id WHERE done GROUP BY key)`,
+           FROM area_chunks JOIN chunks ON id = chunk_id
+           WHERE done AND origin = ? AND area_id = coalesce(?, area_id) GROUP BY key)`,
+        [origin, areaId ?? null],
       );
       return JSON.parse(json);
     },

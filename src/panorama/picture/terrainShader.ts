@@ -56,6 +56,13 @@ const CONSTANTS = [
 
 type Uniforms = Record<string, unknown>;
 
+/** Pictures that take the place of the ground's own colours. */
+export interface Drape {
+  /** GLSL that defines `DRAPE_LAYERS` and `addImagery`. */
+  readonly source: string;
+  uniforms(frame: GroundFrame): Uniforms;
+}
+
 function stageUniforms({ eye, daylight }: Stage): Uniforms {
   const { sun, sunLight, skyLight, dusk, night, haze } = daylight;
   const elevationDeg = horizonDeg(eye.eleM);
@@ -109,6 +116,8 @@ export class TerrainShader {
   private lightMap: WebGLTexture | null = null;
   private noiseTexture: WebGLTexture | null = null;
   private lit: Omit<LightMap, 'bytes'> | null = null;
+  private drape: Drape | null = null;
+  private frame: GroundFrame | null = null;
   private program: ProgramInfo;
   private uniforms: Uniforms = {};
 
@@ -117,7 +126,7 @@ export class TerrainShader {
     this.framebuffer = gl.createFramebuffer();
     this.depthMap = newTexture(gl, gl.TEXTURE_2D, gl.NEAREST);
     this.surfaces = this.newLayers(TILE_NODES, SURFACE_SLOTS);
-    this.program = this.build('#define DRAFT');
+    this.program = this.build();
   }
 
   /** Switches to full shading. */
@@ -138,8 +147,17 @@ export class TerrainShader {
       noise,
     );
     this.lightMap = this.newLayers(LIGHT_SIDE, LIGHT_LEVELS);
-    gl.deleteProgram(this.program.program);
-    this.program = this.build('');
+    this.rebuild();
+  }
+
+  /** A program of its own, so that plain terrain pays nothing for it. True if that is a change. */
+  setDrape(drape: Drape | null): boolean {
+    const changes = drape !== this.drape;
+    if (changes) {
+      this.drape = drape;
+      this.rebuild();
+    }
+    return changes;
   }
 
   /** Only after `enrich`. */
@@ -175,6 +193,7 @@ export class TerrainShader {
     const rowDeg = (rect.top - rect.bottom) / rows;
     const inRadians = (degs: number[]): number[] =>
       degs.map(deg => deg * RAD_PER_DEG);
+    this.frame = stage.frame;
     this.uniforms = {
       ...stageUniforms(stage),
       ...lightUniforms(this.lit, stage.frame),
@@ -210,13 +229,38 @@ export class TerrainShader {
     );
     gl.viewport(0, 0, width, height);
     gl.useProgram(this.program.program);
-    setUniforms(this.program, { ...this.uniforms, firstRow });
+    setUniforms(this.program, {
+      ...this.uniforms,
+      ...(this.frame && this.drape?.uniforms(this.frame)),
+      firstRow,
+    });
     gl.drawArrays(gl.TRIANGLES, 0, 3);
   }
 
-  private build(mode: string): ProgramInfo {
-    const parts = [ground, detail, surroundings, cover, light, dither, terrain];
-    return compile(this.gl, viewport, mode, CONSTANTS, ...parts);
+  private build(): ProgramInfo {
+    const mode = this.noiseTexture ? '' : '#define DRAFT';
+    const land = [
+      ground,
+      detail,
+      surroundings,
+      cover,
+      this.drape?.source ?? '',
+    ];
+    return compile(
+      this.gl,
+      viewport,
+      mode,
+      CONSTANTS,
+      ...land,
+      light,
+      dither,
+      terrain,
+    );
+  }
+
+  private rebuild(): void {
+    this.gl.deleteProgram(this.program.program);
+    this.program = this.build();
   }
 
   private newLayers(side: number, layers: number): WebGLTexture {

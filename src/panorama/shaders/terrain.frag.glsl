@@ -23,6 +23,9 @@ vec3 shade(uvec4 seen, vec2 angles, float mist) {
   Detail detail = detailOn(ground);
   Surroundings around = surroundingsOf(ground, detail);
   Cover cover = coverOf(ground, detail, around);
+#ifdef DRAPE_LAYERS
+  addImagery(cover, ground, detail);
+#endif
   float sunny = max(night, ramp(-0.55, 0.55, around.clearance + 0.4 * detail.ribs + 0.3 * detail.medium));
   vec3 lit = mix(litLand(ground, detail, around, cover, sunny), litWater(ground, detail, sunny), cover.water);
   vec3 colour = throughHaze(softened(lit), ground);

@@ -1,0 +1,40 @@
+/** Why a request brought no tile. */
+export type TileMiss =
+  /** The source has none there, as beyond its borders or its finest zoom. */
+  'absent' | 'refused' | 'notAPicture' | 'unreachable';
+
+const MOST_FAILURES_IN_A_ROW = 4;
+
+/** A mistyped address lacks every tile. This many reach past the zooms that a source may skip. */
+const MOST_ABSENT_AT_FIRST = 12;
+
+/** Tells a failing source from one with a few bad or missing tiles. */
+export class SourceHealth {
+  /** Once set, it stays. */
+  failure: TileMiss | null = null;
+  hasStored = false;
+  private failuresInARow = 0;
+  private absent = 0;
+  private hasPictures = false;
+
+  /** For a tile from the device, which says nothing of the server today. */
+  noteStored(): void {
+    this.hasStored = true;
+    this.hasPictures = true;
+  }
+
+  notePicture(): void {
+    this.hasPictures = true;
+    this.failuresInARow = 0;
+  }
+
+  noteMiss(miss: TileMiss): void {
+    const isFailing =
+      miss === 'absent'
+        ? ++this.absent >= MOST_ABSENT_AT_FIRST && !this.hasPictures
+        : ++this.failuresInARow >= MOST_FAILURES_IN_A_ROW;
+    if (isFailing) {
+      this.failure ??= miss;
+    }
+  }
+}
