@@ -71,7 +71,7 @@ export const INCLUDED_CREDITS: Credit[] = [
 export const SERVICE_CREDITS: Credit[] = [
   ...BUILT_IN_SOURCES.map(({ id, credit, licence, homeUrl }) => ({
     use: id,
-    text: `${credit} (${licence})`,
+    text: credit.includes(licence) ? credit : `${credit}, ${licence}`,
     url: homeUrl,
   })),
   {
