@@ -4,13 +4,17 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { QuestionSlot } from './components/common/askToConfirm';
 import { CrashGuard } from './components/common/CrashGuard';
 import { RendererPage } from './components/panorama/RendererPage';
 import { AreasProvider } from './context/AreasContext';
+import { DrapedLinesProvider } from './context/DrapedLinesContext';
 import { LocatingProvider } from './context/LocatingContext';
 import { NameSearchProvider } from './context/NameSearchContext';
 import { PanoramaProvider } from './context/PanoramaContext';
+import { PathsProvider } from './context/PathsContext';
 import { RepositoryProvider } from './context/RepositoryContext';
+import { RoutingProvider } from './context/RoutingContext';
 import { SensorModeProvider } from './context/SensorModeContext';
 import { SettingsProvider } from './context/SettingsContext';
 import { ToastProvider } from './context/ToastContext';
@@ -27,11 +31,18 @@ function PageAndScreens(): ReactElement {
         <ToastProvider>
           <RepositoryProvider>
             <AreasProvider>
-              <NameSearchProvider>
+              <NameSearchProvider link={host.link}>
                 <PanoramaProvider host={host}>
                   <SensorModeProvider>
                     <LocatingProvider>
-                      <Screens />
+                      <PathsProvider>
+                        <DrapedLinesProvider>
+                          <RoutingProvider>
+                            <Screens />
+                          </RoutingProvider>
+                        </DrapedLinesProvider>
+                      </PathsProvider>
+                      <QuestionSlot />
                     </LocatingProvider>
                   </SensorModeProvider>
                 </PanoramaProvider>

@@ -26,3 +26,7 @@ jest.mock('@dr.pogodin/react-native-fs', () =>
 jest.mock('@op-engineering/op-sqlite', () =>
   require('../offline/standIns/opSqlite'),
 );
+jest.mock('react-native-share', () => ({
+  __esModule: true,
+  default: { open: jest.fn(async () => ({ success: true })) },
+}));

@@ -5,6 +5,8 @@ import type { Catalogue, ChunkKey } from '../lib/pack/chunkKey';
 import type { Place } from '../lib/place';
 import type { Units } from '../lib/units';
 import type { Standpoint, Travel, Viewpoint } from '../lib/viewpoint';
+import type { FromNames, ToNames } from './names/messages';
+import type { TrailsFromPage, TrailsToPage } from './trails/messages';
 
 /**
  * The app sends by calling `window.receive(message)` in the page. The page sends
@@ -28,6 +30,8 @@ export interface Display {
 }
 
 export type ToPage =
+  | ToNames
+  | TrailsToPage
   | Input
   | { type: 'viewpoint'; viewpoint: Viewpoint; travel: Travel }
   | { type: 'display'; display: Display }
@@ -56,6 +60,8 @@ export interface ScreenLabel {
 export type PageFailure = 'noWebGl' | 'contextLost' | 'crashed';
 
 export type FromPage =
+  | FromNames
+  | TrailsFromPage
   | { type: 'ready' }
   /** Most urgent first. Each key is answered by `chunk` slices or `chunkUnreadable`. */
   | { type: 'needChunks'; keys: ChunkKey[] }

@@ -14,6 +14,7 @@ import { ViewButtons } from '../components/panorama/ViewButtons';
 import { ViewpointCorner } from '../components/panorama/ViewpointCorner';
 import { Welcome } from '../components/panorama/Welcome';
 import { CompassCorrection } from '../components/sensor/CompassCorrection';
+import { TrailLegend } from '../components/trails/TrailLegend';
 import { usePanoramaHost } from '../context/PanoramaContext';
 import { useWatched } from '../hooks/useWatched';
 
@@ -59,7 +60,12 @@ export function PanoramaView(): ReactElement {
             </>
           }
           headline={!hasViewpoint && <Welcome />}
-          corner={<ViewpointCorner />}
+          corner={
+            <>
+              <TrailLegend />
+              <ViewpointCorner />
+            </>
+          }
           buttons={<ViewButtons hasView={hasViewpoint && !stopped} />}
           barActions={barActions}
         />

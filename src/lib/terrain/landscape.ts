@@ -142,7 +142,7 @@ export class Landscape {
   }
 
   /** A chunk that fails is dropped until a catalogue lists it again. */
-  private async decode<Content>(
+  async decode<Content>(
     key: ChunkKey,
     decoder: (bytes: Uint8Array) => Content,
   ): Promise<Content | null> {
