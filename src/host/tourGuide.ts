@@ -89,11 +89,7 @@ export class TourGuide {
   }
 
   seek(share: number): void {
-    const sought = clamp(share, 0, 1);
-    this.change(
-      sought === 1 && !this.scrubbing ? { playing: false } : {},
-      sought,
-    );
+    this.change({}, clamp(share, 0, 1));
   }
 
   /** The flight waits while a finger holds the seek bar. */
