@@ -9,6 +9,7 @@ import { CrashGuard } from './components/common/CrashGuard';
 import { RendererPage } from './components/panorama/RendererPage';
 import { AreasProvider } from './context/AreasContext';
 import { DrapedLinesProvider } from './context/DrapedLinesContext';
+import { ImageryProvider } from './context/ImageryContext';
 import { LocatingProvider } from './context/LocatingContext';
 import { NameSearchProvider } from './context/NameSearchContext';
 import { PanoramaProvider } from './context/PanoramaContext';
@@ -33,18 +34,20 @@ function PageAndScreens(): ReactElement {
             <AreasProvider>
               <NameSearchProvider link={host.link}>
                 <PanoramaProvider host={host}>
-                  <SensorModeProvider>
-                    <LocatingProvider>
-                      <PathsProvider>
-                        <DrapedLinesProvider>
-                          <RoutingProvider>
-                            <Screens />
-                          </RoutingProvider>
-                        </DrapedLinesProvider>
-                      </PathsProvider>
-                      <QuestionSlot />
-                    </LocatingProvider>
-                  </SensorModeProvider>
+                  <ImageryProvider>
+                    <SensorModeProvider>
+                      <LocatingProvider>
+                        <PathsProvider>
+                          <DrapedLinesProvider>
+                            <RoutingProvider>
+                              <Screens />
+                            </RoutingProvider>
+                          </DrapedLinesProvider>
+                        </PathsProvider>
+                        <QuestionSlot />
+                      </LocatingProvider>
+                    </SensorModeProvider>
+                  </ImageryProvider>
                 </PanoramaProvider>
               </NameSearchProvider>
             </AreasProvider>

@@ -1,6 +1,8 @@
 // Stand-ins for native code, the libraries' own where they publish one. A test's own `jest.mock` overrides them.
 import 'react-native-gesture-handler/jestSetup';
+import '../map/nativeMap';
 import '../orientation/nativeSensor';
+import '../sky/nativePickers';
 
 jest.mock('@sayem314/react-native-keep-awake', () => ({
   activateKeepAwake: jest.fn(),

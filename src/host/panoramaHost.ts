@@ -36,6 +36,10 @@ export class PanoramaHost implements PanoramaApi {
     this.link,
     this.progress,
   );
+  readonly skyGrid = new Retained<boolean>(
+    shown => ({ type: 'skyGrid', shown }),
+    this.link,
+  );
   readonly chunks = new ChunkFeed(this.link, this.progress, this.input);
   readonly viewer = new Viewer(this.link, this.progress, this.events);
   private readonly user = new Retained<LatLon | null>(

@@ -8,12 +8,23 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { APP_NAME } from '../config';
+import { Info } from '../screens/Info';
+import { Layers } from '../screens/Layers';
 import { PanoramaView } from '../screens/PanoramaView';
 import { PlaceSearch } from '../screens/PlaceSearch';
+import { SetTime } from '../screens/SetTime';
+import { Settings } from '../screens/Settings';
+import { StorageList } from '../screens/StorageList';
+import { TileSourceForm } from '../screens/TileSourceForm';
 import { useTheme } from '../styles/theme';
 import { navigationRef, type RouteParams } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
+
+const SLIDES_UP = {
+  presentation: 'modal',
+  animation: 'slide_from_bottom',
+} as const;
 
 const DOCUMENT_TITLE = { formatter: () => APP_NAME };
 
@@ -48,6 +59,16 @@ export function Screens(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="View" component={PanoramaView} />
         <Stack.Screen name="Search" component={PlaceSearch} />
+        <Stack.Screen name="Layers" component={Layers} />
+        <Stack.Screen
+          name="TileSourceForm"
+          component={TileSourceForm}
+          options={SLIDES_UP}
+        />
+        <Stack.Screen name="SetTime" component={SetTime} options={SLIDES_UP} />
+        <Stack.Screen name="Settings" component={Settings} />
+        <Stack.Screen name="Storage" component={StorageList} />
+        <Stack.Screen name="Info" component={Info} />
       </Stack.Navigator>
     </NavigationContainer>
   );

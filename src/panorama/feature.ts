@@ -3,6 +3,7 @@ import type { Gl } from './gl';
 import type { LabelFrame, LabelLayer } from './labels/labelLayer';
 import type { FromPage, ToPage } from './messages';
 import type { Stage } from './picture/stage';
+import type { TerrainShader } from './picture/terrainShader';
 import type { Stagehand } from './stagehand';
 import type { Traveller } from './traveller';
 import type { TerrainWorker } from './worker/client';
@@ -15,6 +16,7 @@ export interface PageParts {
   traveller: Traveller;
   stagehand: Stagehand;
   labels: LabelLayer;
+  terrain: TerrainShader;
   toApp(message: FromPage): void;
   redraw(): void;
 }

@@ -5,7 +5,9 @@ import type { Catalogue, ChunkKey } from '../lib/pack/chunkKey';
 import type { Place } from '../lib/place';
 import type { Units } from '../lib/units';
 import type { Standpoint, Travel, Viewpoint } from '../lib/viewpoint';
+import type { ImageryFromPage, ImageryToPage } from './imagery/messages';
 import type { FromNames, ToNames } from './names/messages';
+import type { ToSky } from './sky/messages';
 import type { TrailsFromPage, TrailsToPage } from './trails/messages';
 
 /**
@@ -30,6 +32,8 @@ export interface Display {
 }
 
 export type ToPage =
+  | ImageryToPage
+  | ToSky
   | ToNames
   | TrailsToPage
   | Input
@@ -60,6 +64,7 @@ export interface ScreenLabel {
 export type PageFailure = 'noWebGl' | 'contextLost' | 'crashed';
 
 export type FromPage =
+  | ImageryFromPage
   | FromNames
   | TrailsFromPage
   | { type: 'ready' }

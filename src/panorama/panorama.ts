@@ -74,6 +74,7 @@ export class Panorama {
       traveller,
       stagehand,
       labels,
+      terrain: this.scenery.shader,
       toApp,
       redraw,
     };
@@ -114,6 +115,9 @@ export class Panorama {
         return this.wake();
       case 'time':
         this.stagehand.setTime(message.epochMs);
+        this.reporter.expectAnswer();
+        return this.wake();
+      case 'imagery':
         this.reporter.expectAnswer();
         return this.wake();
       case 'display':

@@ -2,8 +2,8 @@ import { distanceM, VIEW_RANGE_M, type GeoPoint } from '../lib/geodesy/earth';
 import { tileIsWithin } from '../lib/geodesy/mercator';
 import { parseChunkKey, type Catalogue } from '../lib/pack/chunkKey';
 import { frameNear } from '../lib/picture/groundFrame';
+import { sunAt } from '../lib/sky/bodies';
 import { daylightFor, type Daylight } from '../lib/sky/daylight';
-import { sunAt } from '../lib/sky/sun';
 import type { Stage } from './picture/stage';
 
 /** The sun moves less than a degree in this time, or over this distance. */

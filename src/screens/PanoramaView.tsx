@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AreaBanner } from '../components/areas/AreaBanner';
+import { ImageryCredit } from '../components/imagery/ImageryCredit';
 import { LocatePrompt } from '../components/locating/LocatePrompt';
 import { LocateStatus } from '../components/locating/LocateStatus';
 import { useBarActions } from '../components/panorama/barActions';
@@ -14,6 +15,8 @@ import { ViewButtons } from '../components/panorama/ViewButtons';
 import { ViewpointCorner } from '../components/panorama/ViewpointCorner';
 import { Welcome } from '../components/panorama/Welcome';
 import { CompassCorrection } from '../components/sensor/CompassCorrection';
+import { TimeChip } from '../components/sky/TimeChip';
+import { useSkyGrid } from '../components/sky/useSkyGrid';
 import { TrailLegend } from '../components/trails/TrailLegend';
 import { usePanoramaHost } from '../context/PanoramaContext';
 import { useWatched } from '../hooks/useWatched';
@@ -25,6 +28,7 @@ export function PanoramaView(): ReactElement {
   const barActions = useBarActions();
   const [hasViewpoint, setHasViewpoint] = useState(host.viewpoint !== null);
   const [hasTerrain, setHasTerrain] = useState(hasViewpoint);
+  useSkyGrid();
   const stopped = page.kind === 'stopped';
 
   // Subscribed by hand, so that following the user does not render the whole screen.
@@ -45,6 +49,7 @@ export function PanoramaView(): ReactElement {
             <>
               <LocateStatus />
               <CompassCorrection />
+              <TimeChip />
             </>
           }
           notices={
@@ -64,6 +69,7 @@ export function PanoramaView(): ReactElement {
             <>
               <TrailLegend />
               <ViewpointCorner />
+              <ImageryCredit />
             </>
           }
           buttons={<ViewButtons hasView={hasViewpoint && !stopped} />}

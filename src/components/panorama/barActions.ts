@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Layers from 'lucide-react-native/icons/layers';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
+import { useSkyActions } from '../sky/useSkyActions';
 
 export interface BarAction {
   icon: LucideIcon;
@@ -14,6 +16,7 @@ export interface BarAction {
 export function useBarActions(): BarAction[] {
   const { t } = useTranslation('view');
   const navigation = useAppNavigation();
+  const { setTime, openInMaps, settings } = useSkyActions();
   return [
     {
       icon: Search,
@@ -21,5 +24,14 @@ export function useBarActions(): BarAction[] {
       testID: 'search-button',
       onPress: () => navigation.navigate('Search'),
     },
+    {
+      icon: Layers,
+      label: t('bar.layers'),
+      testID: 'layers-button',
+      onPress: () => navigation.navigate('Layers'),
+    },
+    setTime,
+    openInMaps,
+    settings,
   ];
 }

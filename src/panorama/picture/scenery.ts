@@ -65,6 +65,7 @@ const ALL_ROUND: AngleRect = { left: 0, right: 360, bottom: -90, top: 60 };
  * resolution, which takes over once it covers the view and from then on serves every turn.
  */
 export class Scenery {
+  readonly shader: TerrainShader;
   private readonly pool: PatchPool;
   private readonly darkroom: Darkroom;
   private readonly lighting: Lighting;
@@ -82,6 +83,7 @@ export class Scenery {
 
   constructor(gl: Gl, worker: TerrainWorker, wake: () => void) {
     const shader = new TerrainShader(gl);
+    this.shader = shader;
     this.pool = new PatchPool(gl);
     this.darkroom = new Darkroom(gl, worker, shader, wake);
     this.lighting = new Lighting(worker, shader, wake);
