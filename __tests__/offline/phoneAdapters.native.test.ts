@@ -45,6 +45,12 @@ describe('chunk files', () => {
     expect(await chunkFiles.read(ID)).toBeNull();
   });
 
+  test('content with no known hash is named by its own, and mends a damaged file', async () => {
+    disk.files.set(PATH, Buffer.from('damaged'));
+    expect(await chunkFiles.add(BYTES.toString('base64'))).toBe(ID);
+    expect([...disk.files]).toEqual([[PATH, BYTES]]);
+  });
+
   test('wrong bytes, a full disk and a kill leave no file behind', async () => {
     disk.files.set(`${FOLDER}/incoming/left-over`, BYTES);
     await chunkFiles.prepare();

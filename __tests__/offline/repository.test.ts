@@ -102,6 +102,32 @@ describe.each([
     ]);
   });
 
+  test('imagery is kept apart by source, and listed only while it is stored', async () => {
+    await twoAreasSharingChunk2();
+    const { chunks } = repository;
+    const terrain = await chunks.catalogue();
+    const tile = (n: number) => ({ ...chunk(n), key: `imagery/9/${n}/0` });
+    await chunks.addStored(A, 'satellite', [tile(5)]);
+    await chunks.addStored(A, 'satellite', [tile(6)]);
+    await chunks.addStored(B, 'satellite', [tile(7)]);
+    await chunks.addStored(B, 'custom', [tile(7), tile(8)]);
+    expect(await chunks.catalogue()).toEqual(terrain);
+    expect(await chunks.catalogue('satellite', A)).toEqual({
+      'imagery/9/5/0': content(5),
+      'imagery/9/6/0': content(6),
+    });
+    expect(await chunks.dropOrigin('custom')).toEqual([content(8)]);
+    await chunks.setDone([content(6)], false);
+    expect(Object.keys(await chunks.catalogue('satellite'))).toEqual([
+      'imagery/9/5/0',
+      'imagery/9/7/0',
+    ]);
+    expect(await repository.areas.list()).toMatchObject([
+      { bytesTotal: 100110, bytesDone: 100110 },
+      { bytesTotal: 10011100, bytesDone: 10001100 },
+    ]);
+  });
+
   test('shared content counts for each area, and once in the total', async () => {
     await twoAreasSharingChunk2();
     expect(await repository.areas.list()).toMatchObject([

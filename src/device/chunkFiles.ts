@@ -33,10 +33,13 @@ async function shelve(
   try {
     await writeFile(draft, base64, 'base64');
     const sha256 = await hash(draft, 'sha256');
-    if (expected && sha256 !== expected) {
+    const path = pathOf(contentIdOf(sha256));
+    // A sound file is left in place, since it may be being read.
+    const isThere =
+      (await exists(path)) && (await hash(path, 'sha256')) === sha256;
+    if (isThere || (expected && sha256 !== expected)) {
       await removeIfPresent(draft);
     } else {
-      const path = pathOf(contentIdOf(sha256));
       // iOS refuses to move onto an existing file.
       await removeIfPresent(path);
       await moveFile(draft, path);

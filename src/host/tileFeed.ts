@@ -1,5 +1,6 @@
 import type { TileId } from '../lib/geodesy/mercator';
 import { SourceHealth, type TileMiss } from '../lib/imagery/sourceHealth';
+import { regionOf } from '../lib/imagery/tilePlan';
 import { chunkKey, type ChunkKey } from '../lib/pack/chunkKey';
 import type { TileSource } from '../lib/records';
 import { Emitter, Watched, type StopListening } from '../lib/signals';
@@ -40,6 +41,8 @@ export class TileFeed {
 
   private delivery: Delivery | null = null;
   private hasComplained = false;
+  /** The regions in which the source has given pictures. */
+  private readonly pictured = new Set<ChunkKey>();
 
   constructor(
     private readonly link: PageLink,
@@ -72,11 +75,12 @@ export class TileFeed {
   private follow(cached: CachedImagery | null): void {
     if (cached?.source.id !== this.delivery?.source.id) {
       this.hasComplained = false;
+      this.pictured.clear();
       this.draped.set(null);
       this.begin();
     } else if (this.delivery?.health.failure) {
       // What the source would not give may be stored by now.
-      this.announce();
+      this.begin();
     }
   }
 
@@ -95,29 +99,31 @@ export class TileFeed {
           stopper: new AbortController(),
         }
       : null;
-    this.announce();
-  }
-
-  private announce(): void {
-    const sourceId = this.delivery?.source.id ?? null;
-    this.progress.change([{ type: 'imagery', sourceId }]);
+    this.progress.change([{ type: 'imagery', sourceId: source?.id ?? null }]);
   }
 
   private isStored(tile: TileId): boolean {
     return !!this.imagery.cached.get()?.catalogue[chunkKey('imagery', tile)];
   }
 
+  private hasPicturesNear(tile: TileId): boolean {
+    const region = regionOf(tile);
+    return (
+      this.isStored(region) || this.pictured.has(chunkKey('imagery', region))
+    );
+  }
+
   private want(sourceId: string, tiles: TileId[]): void {
     const { delivery } = this;
-    if (delivery?.source.id === sourceId) {
+    if (delivery?.health.failure) {
+      // The eye has moved on, perhaps to where the source has tiles or there is a signal.
+      this.begin();
+    } else if (delivery?.source.id === sourceId) {
       const wanted = tiles.filter(
         tile => !delivery.underWay.has(chunkKey('imagery', tile)),
       );
       delivery.stored.waiting = wanted.filter(tile => this.isStored(tile));
       delivery.online.waiting = wanted.filter(tile => !this.isStored(tile));
-      if (delivery.stored.waiting.length > 0) {
-        delivery.health.noteStored();
-      }
       this.pump(delivery, delivery.stored);
       this.pump(delivery, delivery.online);
     }
@@ -167,8 +173,11 @@ export class TileFeed {
   ): Promise<string | null> {
     const { source, health, stopper, unproven } = delivery;
     if (health.failure) {
-      this.complain(delivery);
+      this.complain(delivery, tile);
       return null;
+    }
+    if (this.hasPicturesNear(tile)) {
+      health.noteEarlierPicture();
     }
     const answer = await this.imagery.fetch(source, tile, stopper.signal);
     if ('base64' in answer) {
@@ -176,7 +185,7 @@ export class TileFeed {
       return answer.base64;
     }
     health.noteMiss(answer.miss);
-    this.complain(delivery);
+    this.complain(delivery, tile);
     return null;
   }
 
@@ -189,18 +198,20 @@ export class TileFeed {
     if (!isPicture) {
       this.imagery.discard(tile);
       delivery.health.noteMiss('notAPicture');
-      return this.complain(delivery);
+      return this.complain(delivery, tile);
     }
+    this.pictured.add(chunkKey('imagery', regionOf(tile)));
     this.draped.set(delivery.source);
     if (wasFetched) {
       delivery.health.notePicture();
     }
   }
 
-  private complain(delivery: Delivery): void {
+  private complain(delivery: Delivery, tile: TileId): void {
     const { source, health } = delivery;
     // Having no signal is what tiles are stored for.
-    const isExcused = health.failure === 'unreachable' && health.hasStored;
+    const isExcused =
+      health.failure === 'unreachable' && this.hasPicturesNear(tile);
     if (
       health.failure &&
       !isExcused &&

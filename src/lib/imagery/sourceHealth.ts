@@ -12,14 +12,12 @@ const MOST_ABSENT_AT_FIRST = 12;
 export class SourceHealth {
   /** Once set, it stays. */
   failure: TileMiss | null = null;
-  hasStored = false;
   private failuresInARow = 0;
   private absent = 0;
   private hasPictures = false;
 
-  /** For a tile from the device, which says nothing of the server today. */
-  noteStored(): void {
-    this.hasStored = true;
+  /** Such as a stored one, which says nothing of the server today. */
+  noteEarlierPicture(): void {
     this.hasPictures = true;
   }
 

@@ -40,6 +40,12 @@ function outwardsFrom(point: LatLon, tiles: TileId[]): TileId[] {
     .map(({ tile }) => tile);
 }
 
+/** The tile of the coarsest draped zoom that holds this one. */
+export function regionOf({ z, x, y }: TileId): TileId {
+  const [coarsest] = DRAPE_ZOOMS;
+  return { z: coarsest, x: x >> (z - coarsest), y: y >> (z - coarsest) };
+}
+
 /** The north-west tile of the window centred on the eye. It may lie off the world's edge. */
 export function windowCorner(eye: LatLon, z: number): TileId {
   return {

@@ -145,7 +145,7 @@ export class ImageryDownloads {
     const stored = await store.tiles(source.id);
     const health = new SourceHealth();
     if (missing.length < total) {
-      health.noteStored();
+      health.noteEarlierPicture();
     }
     let hasGaps = false;
     let absent = 0;
