@@ -84,6 +84,7 @@ test('a chosen summit is stood on and remembered; coordinates work too', async (
       name: 'Huckaby Knob, Summit · United States · 953 m',
     })
     .click();
+  await page.getByTestId('back-button').click();
   await expect(page.getByTestId('search-screen')).toHaveCount(0);
   await expect(page.getByTestId('viewpoint')).toContainText('953 m');
 
@@ -91,6 +92,7 @@ test('a chosen summit is stood on and remembered; coordinates work too', async (
   await expect(page.getByTestId('recent-search')).toHaveText(['Huckaby Knob']);
   await search(page, '36.3, -84.2');
   await page.getByTestId('search-result').click();
+  await page.getByTestId('view-from-here').click();
   await expect(page.getByTestId('viewpoint')).toContainText(
     '36.3000° N, 84.2000° W',
   );

@@ -138,6 +138,7 @@ test('a late fix leaves the view on the place found by Search', async ({
   await screen.offer('Search').click();
   await page.getByTestId('search-field').fill('flag pole');
   await page.getByTestId('search-result').first().click();
+  await page.getByTestId('view-from-here').click();
   await screen.expectViewAt(FLAG_POLE, 200);
 
   await receiver.report(VALLEY);

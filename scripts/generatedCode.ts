@@ -50,6 +50,11 @@ const RECIPES: Recipe[] = [
       (await import('../packs/worldRelief')).writeWorldRelief(),
   },
   {
+    name: 'worldMap',
+    inputs: ['scripts/worldMap', 'packs/relief', 'src/lib/map/pictureTiles.ts'],
+    write: async () => (await import('./worldMap')).writeWorldMap(),
+  },
+  {
     name: 'geoidGrid',
     inputs: ['scripts/geoidGrid.ts', 'src/lib/locating'],
     write: async () => (await import('./geoidGrid')).writeGeoidGrid(),

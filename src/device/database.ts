@@ -1,4 +1,5 @@
 import { open, type DB } from '@op-engineering/op-sqlite';
+import { ensureOfflineFolder } from './files';
 import type { SqlDatabase, SqlReader, SqlValue } from './sqlDatabase';
 
 export type { SqlDatabase, SqlReader } from './sqlDatabase';
@@ -12,9 +13,7 @@ function readerOf(connection: DB): SqlReader {
   };
 }
 
-/** Opens or creates a database in the system's folder for them, which is backed up. */
-export async function openDatabase(name: string): Promise<SqlDatabase> {
-  const connection = open({ name });
+function databaseOf(connection: DB): SqlDatabase {
   return {
     ...readerOf(connection),
     async write(statements): Promise<void> {
@@ -23,6 +22,17 @@ export async function openDatabase(name: string): Promise<SqlDatabase> {
       );
     },
   };
+}
+
+/** Opens or creates a database in the system's folder for them, which is backed up. */
+export async function openDatabase(name: string): Promise<SqlDatabase> {
+  return databaseOf(open({ name }));
+}
+
+/** For what can be worked out again, and so stays out of the backup. */
+export async function openDerivedDatabase(name: string): Promise<SqlDatabase> {
+  const location = await ensureOfflineFolder('derived');
+  return databaseOf(open({ name, location }));
 }
 
 /** Opens an existing SQLite file by its absolute path (in the browser, its URL). */

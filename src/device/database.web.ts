@@ -67,6 +67,8 @@ export async function openDatabase(name: string): Promise<SqlDatabase> {
   };
 }
 
+export const openDerivedDatabase = openDatabase;
+
 export async function openReadOnly(url: string): Promise<SqlReader> {
   const [engine, response] = await Promise.all([loadEngine(), fetch(url)]);
   if (!response.ok) {

@@ -1,4 +1,5 @@
 import type { SqlReader } from '../device/sqlDatabase';
+import type { Bounds } from '../lib/geodesy/mercator';
 import {
   fromPlaceRow,
   NAME_INDEX_VERSION,
@@ -15,6 +16,8 @@ import type { Place } from '../lib/place';
 export interface NameIndex extends NameSource {
   /** The most populous town of an IANA time zone. */
   chiefTown(timeZone: string): Promise<Place | null>;
+  /** The best-known places, spread over the bounds, whose `maxLon` may pass 180. */
+  landmarks(bounds: Bounds): Promise<Place[]>;
 }
 
 /** A range, not LIKE, so that no character of a query is a wildcard. ?2 is its length. */
@@ -27,7 +30,15 @@ const CONDITIONS: Record<Fit, string> = {
 const BY_DISTANCE =
   '(x - ?3) * (x - ?3) + (y - ?4) * (y - ?4) + (z - ?5) * (z - ?5)';
 
-/** The bundled index of names. Rejects if the file is of another format. */
+/** The best place of each kind in each cell of a grid, among the best-known few thousand. */
+const LANDMARKS = `
+  SELECT min(rank) FROM (
+    SELECT rank, kind, microLat - ?1 AS north,
+      (microLon - ?3 + 720000000) % 360000000 AS east
+    FROM places WHERE north BETWEEN 0 AND ?2 AND east <= ?4 ORDER BY rank LIMIT 4000)
+  GROUP BY kind, CAST(north * 6 / ?2 AS INTEGER), CAST(east * 6 / ?4 AS INTEGER)`;
+
+/** An index of names, bundled or made on the device. Rejects if the file is of another format. */
 export async function readNameIndex(database: SqlReader): Promise<NameIndex> {
   const [{ user_version: version }] = await database.query<{
     user_version: number;
@@ -56,6 +67,13 @@ export async function readNameIndex(database: SqlReader): Promise<NameIndex> {
         `SELECT rank FROM keys WHERE ${CONDITIONS[fit]}
          ORDER BY ${near ? BY_DISTANCE : 'rank'} LIMIT ${MAX_RESULTS}`,
         [key, key.length, ...(near ? onGlobe(near) : [])],
+      ),
+    landmarks: ({ minLat, maxLat, minLon, maxLon }) =>
+      placesRanked(
+        LANDMARKS,
+        [minLat, maxLat - minLat, minLon, maxLon - minLon].map(deg =>
+          Math.round(deg * 1e6),
+        ),
       ),
     async chiefTown(timeZone): Promise<Place | null> {
       const [town] = await placesRanked(

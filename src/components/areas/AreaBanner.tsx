@@ -4,6 +4,7 @@ import { useAreas, useAreaServices } from '../../context/AreasContext';
 import { useViewpoint } from '../../context/PanoramaContext';
 import { areaIdAt } from '../../lib/pack/area';
 import { BannerCard } from './BannerCard';
+import { savedDataText } from './failureText';
 import { MissingArea } from './MissingArea';
 import { UnfinishedArea } from './UnfinishedArea';
 
@@ -15,13 +16,7 @@ export function AreaBanner(): ReactElement | null {
   const areas = useAreas();
 
   if (problem) {
-    return (
-      <BannerCard
-        isTrouble
-        title={t(`savedData.${problem}.title`)}
-        detail={t(`savedData.${problem}.hint`)}
-      />
-    );
+    return <BannerCard {...savedDataText(t, problem)} />;
   }
   if (!viewpoint) {
     return null;

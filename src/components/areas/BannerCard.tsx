@@ -1,13 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../styles/tokens';
-import { AppText } from '../common/AppText';
 import { FloatingCard } from '../common/FloatingCard';
+import { StatusLines, type StatusLinesProps } from './StatusLines';
 
-interface BannerCardProps {
-  title: string;
-  detail?: string;
-  isTrouble?: boolean;
+interface BannerCardProps extends StatusLinesProps {
   /** Shown under the text. */
   progress?: ReactNode;
   /** Buttons: beside the text where there is room, else under it. */
@@ -15,27 +12,14 @@ interface BannerCardProps {
 }
 
 export function BannerCard({
-  title,
-  detail,
-  isTrouble = false,
   progress,
   children,
+  ...status
 }: BannerCardProps): ReactElement {
   return (
     <FloatingCard testID="area-banner" style={styles.card}>
       <View style={styles.words}>
-        <AppText
-          variant="label"
-          tone={isTrouble ? 'danger' : 'normal'}
-          aria-live="polite"
-        >
-          {title}
-        </AppText>
-        {detail !== undefined && (
-          <AppText variant="small" tone="secondary">
-            {detail}
-          </AppText>
-        )}
+        <StatusLines {...status} />
         {progress}
       </View>
       {children && <View style={styles.actions}>{children}</View>}

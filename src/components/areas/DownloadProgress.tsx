@@ -7,18 +7,23 @@ import type { Area } from '../../lib/records';
 import { themed } from '../../styles/theme';
 import { radius } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
+import { ImageryProgress } from '../imagery/ImageryProgress';
 
 interface DownloadProgressProps {
   area: Area;
 }
 
+/** Nothing until the size is known, or for an area that lost a part after it was whole. */
 export function DownloadProgress({
-  area: { bytesDone, bytesTotal },
-}: DownloadProgressProps): ReactElement {
+  area: { id, bytesDone, bytesTotal, failureReason },
+}: DownloadProgressProps): ReactElement | null {
   const { t } = useTranslation('areas');
   const { language } = useSettings().settings;
   const styles = useStyles();
-  const percent = bytesTotal && Math.floor((100 * bytesDone) / bytesTotal);
+  if (bytesTotal === 0 || failureReason === 'damagedOnDevice') {
+    return null;
+  }
+  const percent = Math.floor((100 * bytesDone) / bytesTotal);
   return (
     <View
       accessible
@@ -33,11 +38,13 @@ export function DownloadProgress({
         {t('amount', {
           done: formatBytes(bytesDone, language),
           total: formatBytes(bytesTotal, language),
+          percent,
         })}
       </AppText>
       <View style={styles.track}>
         <View style={[styles.done, { width: `${percent}%` }]} />
       </View>
+      <ImageryProgress areaId={id} />
     </View>
   );
 }

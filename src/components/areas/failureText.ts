@@ -1,5 +1,8 @@
 import type { TFunction } from 'i18next';
 import { refusalStatus, type FailureReason } from '../../lib/downloads/failure';
+import type { Area } from '../../lib/records';
+import type { RepositoryProblem } from '../../offline/repository';
+import type { StatusLinesProps } from './StatusLines';
 
 type NamedReason = Exclude<FailureReason, `refused:${number}`>;
 
@@ -13,5 +16,27 @@ export function failureText(
   return {
     title: t(`failure.${key}.title`, { status }),
     hint: t(`failure.${key}.hint`),
+  };
+}
+
+export function statusText(
+  t: TFunction<'areas'>,
+  { status, failureReason }: Area,
+): StatusLinesProps {
+  if (!failureReason) {
+    return { title: t(`status.${status}`) };
+  }
+  const { title, hint } = failureText(t, failureReason);
+  return { title, detail: hint, isTrouble: true };
+}
+
+export function savedDataText(
+  t: TFunction<'areas'>,
+  problem: RepositoryProblem,
+): StatusLinesProps {
+  return {
+    title: t(`savedData.${problem}.title`),
+    detail: t(`savedData.${problem}.hint`),
+    isTrouble: true,
   };
 }

@@ -1,11 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
-import MountainSnow from 'lucide-react-native/icons/mountain-snow';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
-import { EmptyList } from '../common/EmptyList';
 import { ListRow } from '../common/ListRow';
 import { PillButton } from '../common/PillButton';
 
@@ -22,14 +20,16 @@ export function RecentSearches({
 }: RecentSearchesProps): ReactElement {
   const { t } = useTranslation('search');
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <>
       {searches.length === 0 ? (
-        <EmptyList
+        <AppText
           testID="search-start"
-          icon={MountainSnow}
-          title={t('start.title')}
-          hint={t('start.hint')}
-        />
+          variant="note"
+          tone="secondary"
+          style={styles.hint}
+        >
+          {t('start')}
+        </AppText>
       ) : (
         <View style={styles.heading}>
           <AppText
@@ -58,7 +58,7 @@ export function RecentSearches({
           onPress={() => onRepeat(search)}
         />
       ))}
-    </ScrollView>
+    </>
   );
 }
 
@@ -69,4 +69,5 @@ const styles = StyleSheet.create({
     paddingStart: space.m,
   },
   title: { flex: 1 },
+  hint: { padding: space.m },
 });

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useNameSearch } from '../../context/NameSearchContext';
+import { useWatched } from '../../hooks/useWatched';
 import type { LatLon } from '../../lib/geodesy/earth';
 import type { Place } from '../../lib/place';
 
@@ -18,6 +19,8 @@ export function useSearchOutcome(
   near: LatLon | null,
 ): { outcome: SearchOutcome; retry(): void } {
   const nameSearch = useNameSearch();
+  const { areaNames } = nameSearch;
+  const areaNamesStatus = useWatched(areaNames.status);
   const [outcome, setOutcome] = useState<SearchOutcome>({ status: 'loading' });
   const [attempt, setAttempt] = useState(0);
   const running = useRef(Promise.resolve());
@@ -26,6 +29,8 @@ export function useSearchOutcome(
   useEffect(() => {
     latestNear.current = near;
   });
+
+  useEffect(() => areaNames.follow(), [areaNames]);
 
   useEffect(() => {
     let isLatest = true;
@@ -44,7 +49,7 @@ export function useSearchOutcome(
     return () => {
       isLatest = false;
     };
-  }, [nameSearch, query, attempt]);
+  }, [nameSearch, query, attempt, areaNamesStatus]);
 
   return {
     outcome,

@@ -1,6 +1,7 @@
 import { distanceM, type LatLon } from '../geodesy/earth';
 import type { Place } from '../place';
 import { foldName } from './foldName';
+import { areTwins } from './twins';
 
 export const MAX_RESULTS = 50;
 export const MAX_QUERY_LENGTH = 100;
@@ -28,24 +29,40 @@ function bestFirst(places: Place[], near: LatLon | null): Place[] {
     .map(({ place }) => place);
 }
 
-/** Exact matches, then prefixes, then later words; each by distance. A place appears once. */
+/**
+ * Exact matches, then prefixes, then later words; each by distance. A place appears
+ * once, as the first of the sources gives it.
+ */
 export async function searchNames(
   sources: NameSource[],
   query: string,
   near: LatLon | null,
 ): Promise<Place[]> {
   const key = foldName(query.slice(0, MAX_QUERY_LENGTH));
-  const found = new Map<string, Place>();
+  const results: Place[] = [];
+  const seenIds = new Set<string>();
+  const keptBySource = sources.map((): Place[] => []);
   for (const fit of FITS) {
-    if (key === '' || found.size >= MAX_RESULTS) {
+    if (key === '' || results.length >= MAX_RESULTS) {
       break;
     }
     const lists = await Promise.all(
       sources.map(source => source.find(key, fit, near)),
     );
-    for (const place of bestFirst(lists.flat(), near)) {
-      found.set(place.id, found.get(place.id) ?? place);
-    }
+    const fresh = lists.flatMap((places, source) => {
+      const rivals = keptBySource.filter((_, other) => other !== source).flat();
+      return places.filter(place => {
+        const isNew =
+          !seenIds.has(place.id) &&
+          !rivals.some(rival => areTwins(rival, place));
+        seenIds.add(place.id);
+        if (isNew) {
+          keptBySource[source].push(place);
+        }
+        return isNew;
+      });
+    });
+    results.push(...bestFirst(fresh, near));
   }
-  return [...found.values()].slice(0, MAX_RESULTS);
+  return results.slice(0, MAX_RESULTS);
 }
