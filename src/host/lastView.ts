@@ -16,6 +16,11 @@ const LastViewSchema = v.object({
       v.object({ kind: v.literal('ground') }),
       v.object({ kind: v.literal('aboveGround'), heightM: v.number() }),
       v.object({ kind: v.literal('altitude'), eleM: v.number() }),
+      v.object({
+        kind: v.literal('camera'),
+        eleM: v.nullable(v.number()),
+        headingDeg: v.nullable(v.number()),
+      }),
     ]),
     snapM: v.number(),
   }),

@@ -6,7 +6,12 @@ export type EyeHeight =
   | { kind: 'ground' }
   | { kind: 'aboveGround'; heightM: number }
   /** Above sea level, but never under the terrain. */
-  | { kind: 'altitude'; eleM: number };
+  | { kind: 'altitude'; eleM: number }
+  /**
+   * Where a photo was taken: as low as the ground ahead allows, or at `eleM` if
+   * that is in the air. Null is what the photo does not tell.
+   */
+  | { kind: 'camera'; eleM: number | null; headingDeg: number | null };
 
 /** Where the view is asked to be. */
 export interface Viewpoint extends LatLon {

@@ -55,7 +55,7 @@ export function useEyeChoices(): EyeChoice[] {
 }
 
 function metresOf(height: EyeHeight): number {
-  if (height.kind === 'ground') {
+  if (height.kind === 'ground' || height.kind === 'camera') {
     return 0;
   }
   return height.kind === 'altitude' ? height.eleM : height.heightM;

@@ -24,7 +24,7 @@ export function limitFov(fovDeg: number): number {
   return clamp(fovDeg, MIN_FOV_DEG, MAX_FOV_DEG);
 }
 
-function halfHeight(fovDeg: number): number {
+export function halfHeight(fovDeg: number): number {
   return Math.tan((fovDeg * RAD_PER_DEG) / 2);
 }
 

@@ -19,7 +19,7 @@ export const GROUNDED: Airborne = { altitudeM: null, dissent: 0 };
 
 const FIXES_TO_CHANGE = 3;
 /** Beside cliffs the elevation data is itself out by over 100 m. */
-const TAKE_OFF_M = 150;
+export const TAKE_OFF_M = 150;
 /** Great summits rise about 3,000 m above their 9 km cell of the world relief. */
 const ROUGH_TAKE_OFF_M = 3500;
 const LANDING_M = 60;

@@ -2,7 +2,7 @@ import headingFontUrl from '../../assets/fonts/Comfortaa-Bold.ttf';
 import type { Font } from '../../lib/labels/caption';
 import { HEADING_FONT } from '../../styles/tokens';
 
-const SYSTEM_FONTS = 'system-ui, -apple-system, Roboto, sans-serif';
+export const SYSTEM_FONTS = 'system-ui, -apple-system, Roboto, sans-serif';
 
 export async function loadHeadingFont(): Promise<void> {
   const face = new FontFace(HEADING_FONT, `url("${headingFontUrl}")`, {
