@@ -14,11 +14,13 @@ import { LocatingProvider } from './context/LocatingContext';
 import { NameSearchProvider } from './context/NameSearchContext';
 import { PanoramaProvider } from './context/PanoramaContext';
 import { PathsProvider } from './context/PathsContext';
+import { PhotoProvider } from './context/PhotoContext';
 import { RepositoryProvider } from './context/RepositoryContext';
 import { RoutingProvider } from './context/RoutingContext';
 import { SensorModeProvider } from './context/SensorModeContext';
 import { SettingsProvider } from './context/SettingsContext';
 import { ToastProvider } from './context/ToastContext';
+import { ToursProvider } from './context/ToursContext';
 import { PanoramaHost } from './host/panoramaHost';
 import { Screens } from './navigation/Screens';
 
@@ -37,13 +39,17 @@ function PageAndScreens(): ReactElement {
                   <ImageryProvider>
                     <SensorModeProvider>
                       <LocatingProvider>
-                        <PathsProvider>
-                          <DrapedLinesProvider>
-                            <RoutingProvider>
-                              <Screens />
-                            </RoutingProvider>
-                          </DrapedLinesProvider>
-                        </PathsProvider>
+                        <ToursProvider>
+                          <PathsProvider>
+                            <DrapedLinesProvider>
+                              <RoutingProvider>
+                                <PhotoProvider>
+                                  <Screens />
+                                </PhotoProvider>
+                              </RoutingProvider>
+                            </DrapedLinesProvider>
+                          </PathsProvider>
+                        </ToursProvider>
                         <QuestionSlot />
                       </LocatingProvider>
                     </SensorModeProvider>

@@ -1,11 +1,17 @@
 import type { Feature, PageParts } from './feature';
 import { ImageryLayer } from './imagery/imageryLayer';
 import { NameIndexer } from './names/nameIndexer';
+import { PhotoPane } from './photo/photoPane';
 import { Heavens } from './sky/heavens';
+import { Photographer } from './snapshot/photographer';
+import { Pilot } from './tours/pilot';
 
 /** In the order in which they draw. */
 export const FEATURES: (new (parts: PageParts) => Feature)[] = [
   NameIndexer,
   Heavens,
   ImageryLayer,
+  Pilot,
+  PhotoPane,
+  Photographer,
 ];

@@ -7,7 +7,10 @@ import type { Units } from '../lib/units';
 import type { Standpoint, Travel, Viewpoint } from '../lib/viewpoint';
 import type { ImageryFromPage, ImageryToPage } from './imagery/messages';
 import type { FromNames, ToNames } from './names/messages';
+import type { PhotoFromPage, PhotoToPage } from './photo/messages';
 import type { ToSky } from './sky/messages';
+import type { SnapshotFromPage, SnapshotToPage } from './snapshot/messages';
+import type { TourFromPage, TourToPage } from './tours/messages';
 import type { TrailsFromPage, TrailsToPage } from './trails/messages';
 
 /**
@@ -32,6 +35,9 @@ export interface Display {
 }
 
 export type ToPage =
+  | SnapshotToPage
+  | PhotoToPage
+  | TourToPage
   | ImageryToPage
   | ToSky
   | ToNames
@@ -64,6 +70,9 @@ export interface ScreenLabel {
 export type PageFailure = 'noWebGl' | 'contextLost' | 'crashed';
 
 export type FromPage =
+  | SnapshotFromPage
+  | PhotoFromPage
+  | TourFromPage
   | ImageryFromPage
   | FromNames
   | TrailsFromPage

@@ -14,9 +14,12 @@ import { TouchSurface } from '../components/panorama/TouchSurface';
 import { ViewButtons } from '../components/panorama/ViewButtons';
 import { ViewpointCorner } from '../components/panorama/ViewpointCorner';
 import { Welcome } from '../components/panorama/Welcome';
+import { PhotoCard } from '../components/photo/PhotoCard';
+import { SpotSheets } from '../components/place/SpotSheets';
 import { CompassCorrection } from '../components/sensor/CompassCorrection';
 import { TimeChip } from '../components/sky/TimeChip';
 import { useSkyGrid } from '../components/sky/useSkyGrid';
+import { TourPlayer } from '../components/tours/TourPlayer';
 import { TrailLegend } from '../components/trails/TrailLegend';
 import { usePanoramaHost } from '../context/PanoramaContext';
 import { useWatched } from '../hooks/useWatched';
@@ -60,6 +63,7 @@ export function PanoramaView(): ReactElement {
                   onRetry={() => host.link.retry()}
                 />
               )}
+              <PhotoCard />
               <LocatePrompt />
               <AreaBanner />
             </>
@@ -68,6 +72,7 @@ export function PanoramaView(): ReactElement {
           corner={
             <>
               <TrailLegend />
+              <TourPlayer />
               <ViewpointCorner />
               <ImageryCredit />
             </>
@@ -76,6 +81,7 @@ export function PanoramaView(): ReactElement {
           barActions={barActions}
         />
       </PageDisplay>
+      <SpotSheets />
     </View>
   );
 }

@@ -84,7 +84,9 @@ export function ControlLayout({
         <View style={[styles.through, styles.row, !roomy && styles.fill]}>
           <View style={[styles.through, styles.fill, styles.low]}>
             {!roomy && sky}
-            <View style={[styles.through, !roomy && styles.corner]}>
+            <View
+              style={[styles.through, styles.corner, !roomy && styles.yielding]}
+            >
               {corner}
             </View>
           </View>
@@ -106,8 +108,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.gutter },
   fill: { flex: 1 },
   low: { justifyContent: 'flex-end' },
+  corner: { maxWidth: WIDEST_NOTICE_PT, gap: space.s },
   // What the user has just opened comes before the notices, but leaves them a sign.
-  corner: { maxHeight: '80%' },
+  yielding: { maxHeight: '80%' },
   spring: { flexGrow: 1 },
   side: { maxWidth: '45%', alignItems: 'flex-end' },
   status: { maxWidth: '100%', alignItems: 'flex-end', gap: space.s },

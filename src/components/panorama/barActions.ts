@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Camera from 'lucide-react-native/icons/camera';
 import Layers from 'lucide-react-native/icons/layers';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
+import { useSnapshot } from '../../hooks/useSnapshot';
 import { useAppNavigation } from '../../navigation/routes';
 import { useSkyActions } from '../sky/useSkyActions';
 
@@ -14,9 +16,10 @@ export interface BarAction {
 
 /** The bar's buttons, in order. */
 export function useBarActions(): BarAction[] {
-  const { t } = useTranslation('view');
+  const { t } = useTranslation(['view', 'photo']);
   const navigation = useAppNavigation();
   const { setTime, openInMaps, settings } = useSkyActions();
+  const takeSnapshot = useSnapshot();
   return [
     {
       icon: Search,
@@ -31,6 +34,12 @@ export function useBarActions(): BarAction[] {
       onPress: () => navigation.navigate('Layers'),
     },
     setTime,
+    {
+      icon: Camera,
+      label: t('photo:snapshot.button'),
+      testID: 'snapshot-button',
+      onPress: takeSnapshot,
+    },
     openInMaps,
     settings,
   ];
