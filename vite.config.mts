@@ -20,6 +20,8 @@ export default defineConfig({
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
+      // The action sheet ships JSX in .js files.
+      moduleTypes: { '.js': 'jsx' },
       checks: { pluginTimings: false, moduleLevelDirective: false },
     },
   },
