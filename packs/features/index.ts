@@ -60,7 +60,7 @@ function readSourceFile(file: string): Promise<SourceContent> {
   });
 }
 
-function dataFilesIn(dir: string): string[] {
+export function dataFilesIn(dir: string): string[] {
   return listFiles(dir)
     .filter(file => !NOT_DATA.test(path.basename(file)))
     .map(file => path.join(dir, file));

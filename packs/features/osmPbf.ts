@@ -5,7 +5,7 @@ import { OSMTransform } from 'osm-pbf-parser-node';
 import { joinRings } from './rings';
 import type { LonLat, TaggedFeature, Tags } from './types';
 
-type OsmElement = { id: number; tags?: Tags } & (
+export type OsmElement = { id: number; tags?: Tags } & (
   | { type: 'node'; lat: number; lon: number }
   | { type: 'way'; refs: number[] }
   | { type: 'relation'; members: { type: string; ref: number; role: string }[] }
@@ -34,7 +34,7 @@ class PbfParser extends OSMTransform {
   }
 }
 
-async function scan(
+export async function scan(
   file: string,
   withTags: boolean,
   visit: (element: OsmElement) => void,
