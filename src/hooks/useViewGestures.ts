@@ -28,6 +28,7 @@ interface Configs {
 
 function configure(input: InputQueue): Configs {
   const touches = new TouchInterpreter(step => input.push(step));
+  // Reanimated is installed for the bottom sheet, and could take these to its UI thread.
   const onJsThread = { disableReanimated: true };
   return {
     pan: {

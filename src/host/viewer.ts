@@ -28,7 +28,7 @@ export class Viewer {
   /** Until these reach the page, its reports are about the place that was left. */
   private leapsOnTheWay = 0;
   /** The page chooses the viewpoint, as on a tour. */
-  private handedOver = false;
+  handedOver = false;
   private readonly takings = new Emitter<{ taken: undefined }>();
 
   constructor(

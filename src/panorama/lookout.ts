@@ -14,6 +14,8 @@ export interface Watch {
 
 /** Labels found from this close are still good enough to show. */
 const STILL_TRUE_M = 400;
+/** A fast eye outruns that between two surveys, and its labels would blink. */
+const STILL_SHOWN_TRAVELLING_M = 1500;
 /** While the eye travels, sightlines take turns with the picture. */
 const TRAVELLING_PAUSE_MS = 350;
 const WEDGE_MARGIN_DEG = 4;
@@ -36,6 +38,7 @@ export class Lookout {
   private asked: Watch | null = null;
   private whole: Watch | null = null;
   private underWay = false;
+  private travelling = false;
   private foundAtMs = 0;
 
   constructor(
@@ -45,10 +48,9 @@ export class Lookout {
 
   /** The latest outlook that holds for this eye. */
   outlookFrom(eye: GeoPoint): Outlook | null {
-    return (
-      this.found.find(
-        outlook => separationM(outlook.eye, eye) < STILL_TRUE_M,
-      ) ?? null
+    return this.foundWithin(
+      eye,
+      this.travelling ? STILL_SHOWN_TRAVELLING_M : STILL_TRUE_M,
     );
   }
 
@@ -63,7 +65,8 @@ export class Lookout {
     travelling: boolean,
     mayGoRound: boolean,
   ): void {
-    const known = this.outlookFrom(watch.eye) !== null;
+    this.travelling = travelling;
+    const known = this.foundWithin(watch.eye, STILL_TRUE_M) !== null;
     const resting = performance.now() < this.foundAtMs + TRAVELLING_PAUSE_MS;
     const mustWait = travelling
       ? this.underWay || resting
@@ -71,6 +74,12 @@ export class Lookout {
     if (!mustWait && !this.isCompleteFor(watch) && (!known || mayGoRound)) {
       this.survey(watch, known ? WHOLE_CIRCLE : wedgeOnScreen(camera));
     }
+  }
+
+  private foundWithin(eye: GeoPoint, rangeM: number): Outlook | null {
+    return (
+      this.found.find(outlook => separationM(outlook.eye, eye) < rangeM) ?? null
+    );
   }
 
   private async survey(watch: Watch, wedge: Wedge): Promise<void> {

@@ -1,11 +1,18 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ActionSheet, {
-  ScrollView,
+  useScrollHandlers,
   type ActionSheetRef,
 } from 'react-native-actions-sheet';
+import { LegacyScrollView } from 'react-native-gesture-handler';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
@@ -29,6 +36,20 @@ interface BottomSheetProps {
 const WIDEST_PT = 480;
 /** An upright screen keeps its upper part for the view. */
 const UPRIGHT_SHARE = 0.68;
+
+/**
+ * The sheet's own ScrollView shares a drag through `simultaneousHandlers`, which only
+ * gesture-handler's legacy view still reads. With the new one, the two would compete.
+ */
+function Scroller({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  const handlers = useScrollHandlers<LegacyScrollView>();
+  return (
+    <LegacyScrollView {...handlers} bounces={false} style={styles.scroller}>
+      {children}
+    </LegacyScrollView>
+  );
+}
 
 /** A card that slides up when it is mounted. A swipe down, a tap outside or Back dismisses it. */
 export function BottomSheet({
@@ -65,7 +86,7 @@ export function BottomSheet({
       onClose={onClosed}
     >
       <View testID={testID} onAccessibilityEscape={close} style={{ maxHeight }}>
-        <ScrollView style={styles.scroller}>
+        <Scroller>
           <View style={styles.header}>
             <View style={styles.titles}>
               <AppText variant="title" role="heading">
@@ -81,7 +102,7 @@ export function BottomSheet({
             />
           </View>
           {children}
-        </ScrollView>
+        </Scroller>
         {footer}
       </View>
     </ActionSheet>
