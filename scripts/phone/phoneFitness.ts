@@ -33,6 +33,8 @@ const UNREACHED: [file: RegExp, name: string][] = [
   [/^node_modules\/i18next\//, 'Intl.RelativeTimeFormat'],
   [/^node_modules\/i18next\//, 'Intl.ListFormat'],
   [/^node_modules\/i18next\//, 'Intl.Locale'],
+  // Only after it has found `Buffer` on the global object.
+  [/^node_modules\/exifr\//, 'Buffer'],
 ];
 
 const NOT_FOR_PHONES = [

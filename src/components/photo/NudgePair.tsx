@@ -7,13 +7,12 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { usePhotoPlacer } from '../../context/PhotoContext';
 import { useSettings } from '../../context/SettingsContext';
 import { formatNumber } from '../../lib/format';
 import { NUDGE_DEG, NUDGE_SHARE, type Adjustment } from '../../lib/photo/pose';
-import { themed } from '../../styles/theme';
-import { radius } from '../../styles/tokens';
+import { space } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 
@@ -31,7 +30,6 @@ const ICONS: Record<Adjustment, Record<'less' | 'more', LucideIcon>> = {
 
 /** The two buttons of one adjustment, over its value. */
 export function NudgePair({ adjustment, value }: NudgePairProps): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation('photo');
   const { language } = useSettings().settings;
   const placer = usePhotoPlacer();
@@ -50,7 +48,6 @@ export function NudgePair({ adjustment, value }: NudgePairProps): ReactElement {
             icon={ICONS[adjustment][way]}
             label={t(`${adjustment}.${way}`, { step })}
             testID={`photo-${adjustment}-${way}`}
-            style={styles.button}
             onPress={() => placer.nudge(adjustment, way === 'more' ? 1 : -1)}
           />
         ))}
@@ -68,13 +65,13 @@ export function NudgePair({ adjustment, value }: NudgePairProps): ReactElement {
   );
 }
 
-const useStyles = themed(palette => ({
+const styles = StyleSheet.create({
   pair: { flexGrow: 1 },
-  buttons: {
-    flexDirection: 'row',
-    borderRadius: radius.control,
-    boxShadow: `inset 0 0 0 1px ${palette.border}`,
+  buttons: { flexDirection: 'row', justifyContent: 'center' },
+  value: {
+    marginTop: -space.s,
+    textAlign: 'center',
+    fontVariant: ['tabular-nums'],
+    pointerEvents: 'none',
   },
-  button: { flexGrow: 1 },
-  value: { textAlign: 'center', fontVariant: ['tabular-nums'] },
-}));
+});

@@ -16,6 +16,7 @@ import { AppText } from '../common/AppText';
 import { FloatingCard } from '../common/FloatingCard';
 import { IconButton } from '../common/IconButton';
 import { PillButton } from '../common/PillButton';
+import { CardStack } from '../panorama/CardStack';
 import { NudgePair } from './NudgePair';
 
 interface HeaderProps {
@@ -51,15 +52,17 @@ function Unlocated(): ReactElement {
   return (
     <>
       <Header variant="heading" text={t('unlocated.title')} />
-      <AppText variant="note" tone="secondary">
-        {t('unlocated.detail')}
-      </AppText>
-      <PillButton
-        icon={Search}
-        label={t('unlocated.search')}
-        testID="photo-search"
-        onPress={() => navigation.navigate('Search')}
-      />
+      <View style={styles.offer}>
+        <AppText variant="note" tone="secondary">
+          {t('unlocated.detail')}
+        </AppText>
+        <PillButton
+          icon={Search}
+          label={t('unlocated.search')}
+          testID="photo-search"
+          onPress={() => navigation.navigate('Search')}
+        />
+      </View>
     </>
   );
 }
@@ -91,25 +94,29 @@ function Alignment({ pose, lensHalfHeight, unknown }: Placed): ReactElement {
   );
 }
 
-/** Over the 3D view while a photo is open. */
+/** Shown while a photo is open, low on the view to leave the skyline free. */
 export function PhotoCard(): ReactElement | null {
   const placement = useWatched(usePhotoPlacer().placement);
   return (
     placement && (
-      <FloatingCard testID="photo-card" style={styles.card}>
-        {placement.kind === 'placed' ? (
-          <Alignment {...placement} />
-        ) : (
-          <Unlocated />
-        )}
-      </FloatingCard>
+      <CardStack>
+        <FloatingCard testID="photo-card" style={styles.card}>
+          {placement.kind === 'placed' ? (
+            <Alignment {...placement} />
+          ) : (
+            <Unlocated />
+          )}
+        </FloatingCard>
+      </CardStack>
     )
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: space.s / 2, paddingBottom: space.s, gap: space.s / 2 },
-  header: { flexDirection: 'row', alignItems: 'center', marginRight: -space.s },
-  words: { flex: 1 },
-  nudges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s / 2 },
+  // Narrow edges let the six buttons share a row on a 360 pt phone.
+  card: { padding: space.s / 2, gap: 0 },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, paddingStart: space.s, paddingVertical: space.s / 2 },
+  offer: { padding: space.s, paddingTop: 0, gap: space.s },
+  nudges: { flexDirection: 'row', flexWrap: 'wrap' },
 });
