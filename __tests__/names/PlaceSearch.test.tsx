@@ -8,12 +8,16 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import type { Place } from '../../src/lib/place';
+import { Watched } from '../../src/lib/signals';
 import '../../src/locales';
 import { PlaceSearch } from '../../src/screens/PlaceSearch';
 import { placeNamed } from './placeNamed';
 
 const mockApp = {
-  names: { search: jest.fn() },
+  names: {
+    search: jest.fn(),
+    areaNames: { status: new Watched('complete'), follow: () => () => {} },
+  },
   panorama: { move: jest.fn(), viewpoint: { lat: 1, lon: 2 } },
   navigation: { popTo: jest.fn() },
   settings: { units: 'metric', language: 'en-GB' },
@@ -34,6 +38,12 @@ jest.mock('../../src/context/SettingsContext', () => ({
 jest.mock('../../src/navigation/routes', () => ({
   useAppNavigation: () => mockApp.navigation,
 }));
+jest.mock('../../src/context/AreasContext', () => ({
+  useAreas: () => [],
+  useAreaServices: () => ({ store: {} }),
+}));
+jest.mock('../../src/hooks/useOnline', () => ({ useOnline: () => false }));
+jest.mock('../../src/components/map/AreaMap', () => ({ AreaMap: () => null }));
 jest.mock('../../src/components/common/ToastSlot', () => ({
   ToastSlot: () => null,
 }));
@@ -89,7 +99,9 @@ test('a chosen summit is stood on, and is a recent search the next time', async 
     height: { kind: 'ground' },
   });
   expect(viewpoint.snapM).toBeGreaterThanOrEqual(150);
+  await press('view-from-here');
   expect(mockApp.navigation.popTo).toHaveBeenCalledWith('View');
+  expect(mockApp.panorama.move).toHaveBeenCalledTimes(1);
 
   screen.unmount();
   await open();
@@ -133,6 +145,18 @@ test('typing during a slow search skips to the latest query', async () => {
     'mat',
   ]);
   expect(screen.getByTestId('search-result')).toHaveTextContent(/^Matterhorn/);
+});
+
+test('results are looked up again once the names of downloads have been added', async () => {
+  const { status } = mockApp.names.areaNames;
+  status.set('adding');
+  await open();
+  await type('m');
+  expect(screen.getByTestId('area-names-note')).toHaveTextContent(/^Adding/);
+  mockApp.names.search.mockResolvedValue([placeNamed('Mettelhorn')]);
+  await act(async () => status.set('complete'));
+  expect(screen.getByTestId('search-result')).toHaveTextContent(/^Mettelhorn/);
+  expect(screen.queryByTestId('area-names-note')).toBeNull();
 });
 
 test('without the index, coordinates still work and names can be tried again', async () => {

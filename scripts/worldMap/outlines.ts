@@ -15,12 +15,13 @@ function rounded(deg: number): number {
 }
 
 /** The atlas is drawn on a sphere. On a flat map a line must run past 180°, not jump back. */
-export function unwound(line: Position[]): Position[] {
+function unwound(line: Position[]): Position[] {
   let [lastLon] = line[0];
-  return line.map(([lon, lat]) => {
-    lastLon += wrap180(lon - lastLon);
-    return [rounded(lastLon), rounded(lat)];
-  });
+  const lons = line.map(([lon]) => (lastLon += wrap180(lon - lastLon)));
+  // Whole turns bring most of it onto the map, and so a ring round its holes.
+  const meanLon = lons.reduce((sum, lon) => sum + lon) / lons.length;
+  const turnsDeg = 360 * Math.round(meanLon / 360);
+  return line.map(([, lat], i) => [rounded(lons[i] - turnsDeg), rounded(lat)]);
 }
 
 /** A ring that has gone right round the world, as Antarctica's does, closes through the pole. */

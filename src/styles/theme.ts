@@ -1,4 +1,4 @@
-import { createContext, useContext, useSyncExternalStore } from 'react';
+import { createContext, useContext } from 'react';
 import {
   StyleSheet,
   Appearance,
@@ -6,6 +6,8 @@ import {
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
+import { useWatched } from '../hooks/useWatched';
+import { Watched } from '../lib/signals';
 import { dayPalette, nightPalette, radius, type Palette } from './tokens';
 
 export interface Theme {
@@ -18,17 +20,14 @@ const NIGHT: Theme = { palette: nightPalette, dark: true };
 
 export const ForceDarkContext = createContext(false);
 
-function onSchemeChange(listener: () => void): () => void {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
+// Read once and then followed: a browser that is asked during a change never announces it.
+const systemScheme = new Watched(Appearance.getColorScheme());
+Appearance.addChangeListener(({ colorScheme }) =>
+  systemScheme.set(colorScheme),
+);
 
 export function useTheme(): Theme {
-  // The browser build's `useColorScheme` misses changes that come during a render.
-  const system = useSyncExternalStore(
-    onSchemeChange,
-    Appearance.getColorScheme,
-  );
+  const system = useWatched(systemScheme);
   return useContext(ForceDarkContext) || system === 'dark' ? NIGHT : DAY;
 }
 

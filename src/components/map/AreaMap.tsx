@@ -8,6 +8,8 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useUserPosition } from '../../context/LocatingContext';
+import { useViewpoint } from '../../context/PanoramaContext';
 import { FlatMap } from '../../device/flatMap';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import type { LatLon } from '../../lib/geodesy/earth';
@@ -45,6 +47,8 @@ export function AreaMap({ focus, chosen, onTap }: AreaMapProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('map');
   const theme = useTheme();
+  const user = useUserPosition();
+  const viewpoint = useViewpoint();
   const [hasFailed, setFailed] = useState(false);
   const fail = useCallback(() => setFailed(true), []);
   const world = useWorldMap(fail);
@@ -65,8 +69,12 @@ export function AreaMap({ focus, chosen, onTap }: AreaMapProps): ReactElement {
     [theme, world],
   );
   const { pictures, credit } = useMapPictures(frame, world);
-  const overlays = useOverlays(chosen);
-  const tags = useNameTags(frame);
+  const marks = useMemo(
+    () => ({ viewpoint, user, chosen }),
+    [viewpoint, user, chosen],
+  );
+  const overlays = useOverlays(marks);
+  const tags = useNameTags(frame, marks);
 
   function zoomBy(steps: number): void {
     const zoom = clamp(camera.zoom + steps, MIN_MAP_ZOOM, MAX_MAP_ZOOM);

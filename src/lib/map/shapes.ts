@@ -1,13 +1,14 @@
 import type { Feature, FeatureCollection, Geometry } from 'geojson';
 import type { LatLon } from '../geodesy/earth';
 import { fromMercator, type TileId } from '../geodesy/mercator';
-import { areaTile, type AreaId } from '../pack/area';
+import { areaIdAt, areaTile, type AreaId } from '../pack/area';
 import type { Area } from '../records';
 
 /** Each shape's `role` property picks its layers. */
 export type ShapeRole =
   'ready' | 'stripes' | 'unfinished' | 'selected' | PointRole;
 export type PointRole = 'user' | 'viewpoint' | 'chosen';
+export type MapMarks = Record<PointRole, LatLon | null>;
 
 type LonLat = [lon: number, lat: number];
 export type Corners = [LonLat, LonLat, LonLat, LonLat];
@@ -67,11 +68,9 @@ export function areaShapes(
   };
 }
 
-export function markShapes(
-  selected: AreaId | null,
-  points: Record<PointRole, LatLon | null>,
-): FeatureCollection {
-  const dots = Object.entries(points).flatMap(([role, point]) =>
+/** The chosen point also selects its area's cell. */
+export function markShapes(marks: MapMarks): FeatureCollection {
+  const dots = Object.entries(marks).flatMap(([role, point]) =>
     point
       ? shape(role as PointRole, {
           type: 'Point',
@@ -81,6 +80,8 @@ export function markShapes(
   );
   return {
     type: 'FeatureCollection',
-    features: selected ? [cell('selected', selected), ...dots] : dots,
+    features: marks.chosen
+      ? [cell('selected', areaIdAt(marks.chosen)), ...dots]
+      : dots,
   };
 }

@@ -1,4 +1,5 @@
 import type { ScreenRect } from '../camera/look';
+import type { LatLon } from '../geodesy/earth';
 import { displayName } from '../names/displayName';
 import type { Place } from '../place';
 import { pointIn, type MapFrame } from './frame';
@@ -15,6 +16,7 @@ const LETTER_PT = 7;
 const WIDE_LETTERS = /[\u2e80-\uffff]/g;
 const SYMBOL_PT = 22;
 const LINE_PT = 30;
+const BUTTON_CORNER = { width: 56, height: 100 };
 
 function overlap(a: ScreenRect, b: ScreenRect): boolean {
   return (
@@ -38,13 +40,20 @@ function takingTurns(places: Place[]): Place[] {
     .map(({ place }) => place);
 }
 
-/** The names that fit in the frame and keep apart. Each is written to the right of its place. */
+/**
+ * The names that fit in the frame and keep clear of each other, of the marks and of the
+ * zoom buttons. Each is written to the right of its place.
+ */
 export function spreadNames(
   places: Place[],
   frame: MapFrame,
+  marks: LatLon[],
   language: string,
 ): MapName[] {
-  const boxes: ScreenRect[] = [];
+  const boxes: ScreenRect[] = [
+    { x: frame.widthPt - BUTTON_CORNER.width, y: 0, ...BUTTON_CORNER },
+    ...marks.map(mark => ({ ...pointIn(frame, mark), width: 0, height: 0 })),
+  ];
   const names: MapName[] = [];
   for (const place of takingTurns(places)) {
     const text = displayName(place, language);
