@@ -9,6 +9,8 @@ export interface ListRowProps {
   title: string;
   detail?: string;
   icon?: LucideIcon;
+  /** The item's own colour. */
+  iconFill?: string;
   /** Without it the row is plain text. */
   onPress?(): void;
   testID?: string;
@@ -24,6 +26,7 @@ export function ListRow({
   title,
   detail,
   icon: Icon,
+  iconFill,
   onPress,
   testID,
   trailing,
@@ -34,7 +37,14 @@ export function ListRow({
   const { palette } = useTheme();
   const content = (
     <>
-      {Icon && <Icon size={22} color={palette.accentText} />}
+      {Icon && (
+        <Icon
+          size={22}
+          color={iconFill ? palette.text : palette.accentText}
+          strokeWidth={iconFill ? 1.25 : 2}
+          fill={iconFill ?? 'none'}
+        />
+      )}
       <View style={styles.texts}>
         <AppText variant="heading" numberOfLines={2}>
           {title}

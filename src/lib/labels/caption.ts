@@ -45,6 +45,7 @@ const NAME_FONTS: Record<Role, Font> = {
   lake: { face: 'body', style: 'italic', weight: 400, sizePt: 11 },
   compass: { face: 'body', style: 'normal', weight: 600, sizePt: 11 },
   user: { face: 'heading', style: 'normal', weight: 700, sizePt: 12 },
+  marker: { face: 'heading', style: 'normal', weight: 700, sizePt: 12 },
 };
 const LINE_SPACING = 1.06;
 const MAX_TEXT_SCALE = 1.5;

@@ -11,10 +11,11 @@ import { Plan } from './plan';
 import { MAX_LEADER_PT, Poser } from './pose';
 import { Rest } from './rest';
 import { Stage } from './stage';
-import type { Subject } from './subject';
+import type { PlacedPin, Subject } from './subject';
 import {
   compassPoints,
   leastPlateRank,
+  markersAt,
   placesIn,
   userAt,
   worthNaming,
@@ -57,6 +58,7 @@ export class Labeller {
   private places: Subject[] = [];
   private highestDeg = 0;
   private user: GeoPoint | null = null;
+  private pins: PlacedPin[] = [];
   private glowTopDeg = -90;
   private readonly aim = new Aim();
   private chart: Chart | null = null;
@@ -112,6 +114,14 @@ export class Labeller {
       this.replan('travel');
     }
     this.user = user;
+  }
+
+  /** Nearest first. */
+  setPins(pins: PlacedPin[]): void {
+    if (pins.length > 0 || this.pins.length > 0) {
+      this.replan('travel');
+    }
+    this.pins = pins;
   }
 
   /** Labels keep above a twilight glow that reaches this elevation; -90 for none. */
@@ -173,6 +183,7 @@ export class Labeller {
     return new Plan({
       subjects: [
         ...(user ? [userAt(eye, user, settings.userCaption)] : []),
+        ...markersAt(eye, this.pins),
         ...worthNaming(places, chart).filter(
           ({ id }) => !this.rest.isResting(id),
         ),

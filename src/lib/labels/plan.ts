@@ -16,7 +16,7 @@ import {
   type Spot,
 } from './spacing';
 import type { Stage } from './stage';
-import { isSummit, type Subject } from './subject';
+import { isInsistent, isSummit, type Subject } from './subject';
 import { byRank } from './subjects';
 
 export interface PlannedLabel {
@@ -202,8 +202,7 @@ export class Plan {
     const refusals = needsSky
       ? sector.skyRefusals
       : sector.refused.length - sector.skyRefusals;
-    const insistent =
-      chart.telescope || subject.role === 'major' || subject.role === 'user';
+    const insistent = chart.telescope || isInsistent(subject);
     const spot = spotOf(
       subject,
       chart,

@@ -2,7 +2,7 @@ import type { ScreenRect } from '../camera/look';
 import type { Direction } from '../geodesy/earth';
 import { linesOnPlate, type Caption, type Lines } from './caption';
 import type { Chart } from './chart';
-import { isSummit, type Subject } from './subject';
+import { isInsistent, isSummit, type Subject } from './subject';
 
 /** A label's box and the span of its leader, measured from its dot. */
 export interface Figure {
@@ -178,8 +178,7 @@ export class Poser {
     const { width, height } = plateSize(subject, linesOnPlate(caption));
     const headroomPt =
       (topRow + 1) * rowPt - subject.direction.elevationDeg * ptPerDeg;
-    const insistent =
-      telescope || subject.role === 'major' || subject.role === 'user';
+    const insistent = telescope || isInsistent(subject);
     const leadersPt = insistent ? MORE_PLATE_LEADERS_PT : PLATE_LEADERS_PT;
     const depthPt = this.depthPt(subject);
     const inset = height / 2;

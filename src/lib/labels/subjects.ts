@@ -2,7 +2,7 @@ import { directionTo, type GeoPoint } from '../geodesy/earth';
 import type { Outlook } from '../sightlines/sight';
 import type { Chart } from './chart';
 import { rankOf } from './rank';
-import { isSummit, type Role, type Subject } from './subject';
+import { isSummit, type PlacedPin, type Role, type Subject } from './subject';
 
 const ROLES = {
   peak: 'summit',
@@ -53,6 +53,20 @@ export function userAt(
     anchor,
     title: caption,
   };
+}
+
+/** They rank in their order, after the user and before any place. */
+export function markersAt(eye: GeoPoint, pins: PlacedPin[]): Subject[] {
+  return pins.map(({ pin, anchor }, index) => ({
+    // A caption is kept by its id, so a new name needs a new one.
+    id: `marker/${pin.id}/${pin.name}`,
+    role: 'marker',
+    rank: OUTRANKS_ALL - 1 - index,
+    direction: directionTo(eye, anchor),
+    anchor,
+    title: pin.name,
+    pin,
+  }));
 }
 
 export function compassPoints(names: string[]): Subject[] {

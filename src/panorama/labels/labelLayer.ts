@@ -15,9 +15,12 @@ import {
 import { Labeller } from '../../lib/labels/labeller';
 import { Room } from '../../lib/labels/room';
 import { Stage } from '../../lib/labels/stage';
+import type { PlacedPin } from '../../lib/labels/subject';
+import type { Pin } from '../../lib/paths/markers';
 import type { Place } from '../../lib/place';
 import type { Outlook } from '../../lib/sightlines/sight';
 import type { Display, ScreenLabel } from '../messages';
+import type { PinOnScreen } from '../pins/messages';
 import { Brush } from './brush';
 import { loadHeadingFont } from './fonts';
 import { paintInSky, paintOnPlate, paintVeil } from './paintLabel';
@@ -44,7 +47,7 @@ function backdropOf(
   return { dimmest: Math.min(...behind), brightest: Math.max(...behind) };
 }
 
-/** Draws labels, compass badges and the user's mark over the finished picture. */
+/** Draws labels, compass badges, markers and the user's mark over the finished picture. */
 export class LabelLayer {
   /** Nothing is drawn before the font is in. */
   readonly ready: Promise<void>;
@@ -80,6 +83,10 @@ export class LabelLayer {
     this.labeller.setUser(user);
   }
 
+  setPins(pins: PlacedPin[]): void {
+    this.labeller.setPins(pins);
+  }
+
   /** True while a fade wants another frame. */
   draw(frame: LabelFrame): boolean {
     if (!this.fontLoaded) {
@@ -106,12 +113,22 @@ export class LabelLayer {
 
   hit(at: ScreenPoint): LabelHit | null {
     const subject = nearestTarget(this.targets(), at)?.label.subject;
-    if (!subject) {
+    if (!subject || subject.pin) {
       return null;
     }
     return typeof subject.title === 'string'
       ? { kind: 'user' }
       : { kind: 'place', place: subject.title };
+  }
+
+  pinAt(at: ScreenPoint): Pin | null {
+    return nearestTarget(this.targets(), at)?.label.subject.pin ?? null;
+  }
+
+  pinsOnScreen(): PinOnScreen[] {
+    return this.targets().flatMap(({ label: { subject }, box }) =>
+      subject.pin ? { id: subject.pin.id, name: subject.pin.name, box } : [],
+    );
   }
 
   /** The places named in the last frame, best first. */

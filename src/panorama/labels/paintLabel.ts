@@ -8,6 +8,7 @@ import {
   type Pose,
 } from '../../lib/labels/pose';
 import type { Role } from '../../lib/labels/subject';
+import { presetFor, type Pin } from '../../lib/paths/markers';
 import { dayPalette, nightPalette } from '../../styles/tokens';
 import type { Brush } from './brush';
 import type { Tint } from './spriteBatch';
@@ -72,6 +73,10 @@ const DOTS: Record<Role, [number, Tint][]> = {
     [2.5, WHITE],
   ],
   compass: [],
+  marker: [
+    [13, faded(DARK, 0.35)],
+    [11, WHITE],
+  ],
   user: [
     [22, faded(TURQUOISE, 0.3)],
     [13, WHITE],
@@ -83,6 +88,12 @@ const LEADER_WIDTH_PT = 0.75;
 const VEIL_FEATHER_PT = 18;
 const PLATE_SHADOW_PT = 2;
 const BADGE_RIM_PT = 1;
+const PIN_HEAD_PT = 8;
+
+function pinColours({ colour }: Pin): PlateColours {
+  const { hex, ink } = presetFor(colour);
+  return { plate: tint(hex), name: tint(ink), height: tint(ink) };
+}
 
 function boxOf({ dot, box }: ShownLabel, slidePt: number): ScreenRect {
   return { ...box, x: dot.x + box.x, y: dot.y + box.y + slidePt };
@@ -100,6 +111,9 @@ function grown({ x, y, width, height }: ScreenRect, byPt: number): ScreenRect {
 function paintDot(brush: Brush, { subject, dot }: ShownLabel): void {
   for (const [diameterPt, colour] of DOTS[subject.role]) {
     brush.disc(dot, diameterPt, colour);
+  }
+  if (subject.pin) {
+    brush.disc(dot, PIN_HEAD_PT, pinColours(subject.pin).plate);
   }
 }
 
@@ -177,7 +191,9 @@ export function paintOnPlate(
 ): void {
   const { subject, dot, caption } = label;
   const box = boxOf(label, 0);
-  const colours = OWN_PLATES[subject.role] ?? (night ? NIGHT_PLATE : DAY_PLATE);
+  const colours = subject.pin
+    ? pinColours(subject.pin)
+    : (OWN_PLATES[subject.role] ?? (night ? NIGHT_PLATE : DAY_PLATE));
   if (subject.role === 'compass') {
     brush.pill(box, faded(WHITE, 0.85));
     brush.pill(grown(box, -BADGE_RIM_PT), colours.plate);
@@ -193,6 +209,9 @@ export function paintOnPlate(
       PLATE_SHADOW_PT + 1,
     );
     paintDot(brush, label);
+    if (subject.pin) {
+      brush.pill(grown(box, BADGE_RIM_PT), WHITE);
+    }
     brush.pill(box, colours.plate);
   }
   const middle = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
