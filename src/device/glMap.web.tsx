@@ -21,6 +21,8 @@ import type { FlatMapProps, MapTag } from './flatMapApi';
 
 setWorkerUrl(workerUrl);
 
+const FILL = { position: 'absolute', inset: 0 } as const;
+
 type Content = Pick<FlatMapProps, 'baseStyle' | 'overlays' | 'pictures'>;
 
 /** The library works out what changed between two whole styles. */
@@ -73,7 +75,9 @@ function Tag({ map, tag }: TagProps): ReactElement {
       .setLngLat([position.lon, position.lat])
       .addTo(map);
     element.removeAttribute('aria-label');
-    return () => void marker.remove();
+    return () => {
+      marker.remove();
+    };
   }, [map, element, position.lon, position.lat, insetPt]);
   return createPortal(content, element);
 }
@@ -122,7 +126,9 @@ export function GlMap(props: FlatMapProps): ReactElement {
     return () => created.remove();
   }, []);
 
-  useEffect(() => void map?.setStyle(style), [map, style]);
+  useEffect(() => {
+    map?.setStyle(style);
+  }, [map, style]);
 
   useEffect(() => {
     const { centre: center, zoom } = goal;
@@ -134,7 +140,7 @@ export function GlMap(props: FlatMapProps): ReactElement {
       ref={container}
       data-testid="map-canvas"
       aria-busy={!isDrawn}
-      style={{ position: 'absolute', inset: 0 }}
+      style={FILL}
     >
       {map && tags.map(tag => <Tag key={tag.id} map={map} tag={tag} />)}
     </div>

@@ -58,10 +58,9 @@ export class AreaNames implements NameSource {
 
   /** Adds the names of new chunks until it is stopped. */
   follow(): StopListening {
-    const catchUp = (): void => void this.catchUp();
-    const stop = this.surroundings.chunks.onChange(catchUp);
+    const stop = this.surroundings.chunks.onChange(() => this.catchUp());
     this.followers += 1;
-    catchUp();
+    void this.catchUp();
     return () => {
       this.followers -= 1;
       stop();

@@ -124,6 +124,13 @@ export function StorageList(): ReactElement {
           >
             {t(use === 'failed' ? 'storage.uncounted' : 'storage.usedHint')}
           </AppText>
+          {!!counted?.namesBytes && (
+            <AppText variant="note" tone="secondary">
+              {t('storage.names', {
+                size: formatBytes(counted.namesBytes, language),
+              })}
+            </AppText>
+          )}
         </View>
         {content()}
       </ScrollView>

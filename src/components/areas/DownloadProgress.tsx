@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSettings } from '../../context/SettingsContext';
 import { formatBytes } from '../../lib/format';
 import type { Area } from '../../lib/records';
-import { themed } from '../../styles/theme';
-import { radius } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
+import { ProgressLine } from '../common/ProgressLine';
 import { ImageryProgress } from '../imagery/ImageryProgress';
 
 interface DownloadProgressProps {
@@ -19,43 +17,26 @@ export function DownloadProgress({
 }: DownloadProgressProps): ReactElement | null {
   const { t } = useTranslation('areas');
   const { language } = useSettings().settings;
-  const styles = useStyles();
   if (bytesTotal === 0 || failureReason === 'damagedOnDevice') {
     return null;
   }
   const percent = Math.floor((100 * bytesDone) / bytesTotal);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('progress')}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      testID="download-progress"
-    >
-      <AppText variant="small" tone="secondary">
-        {t('amount', {
-          done: formatBytes(bytesDone, language),
-          total: formatBytes(bytesTotal, language),
-          percent,
-        })}
-      </AppText>
-      <View style={styles.track}>
-        <View style={[styles.done, { width: `${percent}%` }]} />
-      </View>
+    <>
+      <ProgressLine
+        percent={percent}
+        label={t('progress')}
+        testID="download-progress"
+      >
+        <AppText variant="small" tone="secondary">
+          {t('amount', {
+            done: formatBytes(bytesDone, language),
+            total: formatBytes(bytesTotal, language),
+            percent,
+          })}
+        </AppText>
+      </ProgressLine>
       <ImageryProgress areaId={id} />
-    </View>
+    </>
   );
 }
-
-const useStyles = themed(palette => ({
-  track: {
-    height: 4,
-    marginTop: 4,
-    borderRadius: radius.pill,
-    backgroundColor: palette.border,
-    overflow: 'hidden',
-  },
-  done: { height: '100%', backgroundColor: palette.secondary },
-}));

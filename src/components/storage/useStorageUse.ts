@@ -3,12 +3,17 @@ import { useAreas, useAreaServices } from '../../context/AreasContext';
 import { useNameSearch } from '../../context/NameSearchContext';
 import type { StorageUse } from '../../offline/repository';
 
+interface MapStorage extends StorageUse {
+  /** The part of the total that makes downloaded names searchable. */
+  namesBytes: number;
+}
+
 /** All that downloads take on the device, their searchable names included. Null until known. */
-export function useStorageUse(): StorageUse | 'failed' | null {
+export function useStorageUse(): MapStorage | 'failed' | null {
   const { store } = useAreaServices();
   const { areaNames } = useNameSearch();
   const areas = useAreas();
-  const [use, setUse] = useState<StorageUse | 'failed' | null>(null);
+  const [use, setUse] = useState<MapStorage | 'failed' | null>(null);
 
   useEffect(() => {
     let isShown = true;
@@ -16,6 +21,7 @@ export function useStorageUse(): StorageUse | 'failed' | null {
       .then(
         ([chunks, namesBytes]) => ({
           ...chunks,
+          namesBytes,
           totalBytes: chunks.totalBytes + namesBytes,
         }),
         () => 'failed' as const,
