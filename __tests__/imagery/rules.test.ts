@@ -29,7 +29,7 @@ describe('a custom source', () => {
   });
 
   test.each([
-    ['', 'notHttps'],
+    ['', 'templateMissing'],
     [GOOD.replace('https', 'http'), 'notHttps'],
     ['file:///{z}/{x}/{y}.png', 'notHttps'],
     ['https://example.org/{z}/{x}/1.png', 'lacksPlaceholder'],

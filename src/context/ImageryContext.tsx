@@ -11,8 +11,8 @@ import * as connection from '../device/network';
 import { useProvided } from '../hooks/useProvided';
 import { useWatched } from '../hooks/useWatched';
 import { TileFeed } from '../host/tileFeed';
-import type { CachedImagery } from '../offline/imagery/imagery';
 import { useAreaServices } from './AreasContext';
+import type { CachedImagery } from '../lib/imagery/supply';
 import { usePanoramaHost } from './PanoramaContext';
 import { useToast } from './ToastContext';
 

@@ -1,12 +1,15 @@
+import type {
+  CachedImagery,
+  ConnectionWatch,
+  TileSupply,
+} from '../lib/imagery/supply';
 import type { TileId } from '../lib/geodesy/mercator';
 import { SourceHealth, type TileMiss } from '../lib/imagery/sourceHealth';
+import { REQUESTS_AT_ONCE } from '../lib/imagery/sources';
 import { regionOf } from '../lib/imagery/tilePlan';
 import { chunkKey, type ChunkKey } from '../lib/pack/chunkKey';
 import type { TileSource } from '../lib/records';
 import { Emitter, Watched, type StopListening } from '../lib/signals';
-import type { Connection } from '../offline/downloads/packHost';
-import type { CachedImagery, Imagery } from '../offline/imagery/imagery';
-import { REQUESTS_AT_ONCE } from '../offline/imagery/tileServers';
 import type { PageLink } from './pageLink';
 import type { Progress } from './progress';
 
@@ -47,8 +50,8 @@ export class TileFeed {
   constructor(
     private readonly link: PageLink,
     private readonly progress: Progress,
-    private readonly imagery: Imagery,
-    private readonly connection: Omit<Connection, 'fetchFresh'>,
+    private readonly imagery: TileSupply,
+    private readonly connection: ConnectionWatch,
   ) {}
 
   open(): StopListening {

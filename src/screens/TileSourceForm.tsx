@@ -1,9 +1,7 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
-import { askToConfirm } from '../components/common/askToConfirm';
 import { PillButton } from '../components/common/PillButton';
 import { ScreenFrame } from '../components/common/ScreenFrame';
 import { GroupColumn } from '../components/common/SettingsGroup';
@@ -11,12 +9,12 @@ import { TextField } from '../components/common/TextField';
 import { useSelectSource } from '../components/imagery/useSelectSource';
 import { useAreaServices } from '../context/AreasContext';
 import { useToast } from '../context/ToastContext';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import {
   checkDraft,
   MAX_NAME_CHARS,
   MAX_TEMPLATE_CHARS,
 } from '../lib/imagery/template';
-import { useAppNavigation } from '../navigation/routes';
 import { space } from '../styles/tokens';
 
 const EXAMPLE_TEMPLATE = 'https://example.org/{z}/{x}/{y}.png';
@@ -26,39 +24,24 @@ export function TileSourceForm(): ReactElement {
   const { t } = useTranslation('imagery');
   const { sources } = useAreaServices().imagery;
   const select = useSelectSource();
-  const navigation = useAppNavigation();
   const toast = useToast();
   const [name, setName] = useState('');
   const [urlTemplate, setUrlTemplate] = useState('');
-  const [stage, setStage] = useState<
-    'typing' | 'correcting' | 'saving' | 'saved'
-  >('typing');
+  const [stage, setStage] = useState<'typing' | 'correcting' | 'saving'>(
+    'typing',
+  );
   const checked = checkDraft({ name, urlTemplate });
   const problems =
     stage === 'correcting' && 'problems' in checked ? checked.problems : {};
 
-  usePreventRemove(
-    stage !== 'saved' && name + urlTemplate !== '',
-    async ({ data }) => {
-      const isSure = await askToConfirm({
-        title: t('form.discardQuestion'),
-        message: t('form.discardConsequence'),
-        confirmLabel: t('form.discard'),
-      });
-      if (isSure) {
-        navigation.dispatch(data.action);
-      }
-    },
-  );
-
-  useEffect(() => {
-    if (stage === 'saved') {
-      navigation.goBack();
-    }
-  }, [stage, navigation]);
+  const close = useLeaveGuard(name + urlTemplate !== '', {
+    title: t('form.discardQuestion'),
+    message: t('form.discardConsequence'),
+    confirmLabel: t('form.discard'),
+  });
 
   async function save(): Promise<void> {
-    if (stage === 'saving' || stage === 'saved') {
+    if (stage === 'saving') {
       return;
     }
     if ('problems' in checked) {
@@ -67,7 +50,7 @@ export function TileSourceForm(): ReactElement {
     setStage('saving');
     try {
       select(await sources.add(checked.draft));
-      setStage('saved');
+      close();
     } catch {
       toast.show(t('form.notSaved'));
       setStage('correcting');
@@ -99,7 +82,6 @@ export function TileSourceForm(): ReactElement {
                 limit: MAX_TEMPLATE_CHARS,
               })
             }
-            placeholder={EXAMPLE_TEMPLATE}
             inputMode="url"
             autoCapitalize="none"
             autoCorrect={false}
@@ -108,7 +90,7 @@ export function TileSourceForm(): ReactElement {
             testID="source-template"
           />
           <AppText variant="note" tone="secondary">
-            {t('form.templateHint')}
+            {t('form.templateHint', { example: EXAMPLE_TEMPLATE })}
           </AppText>
         </View>
         <PillButton

@@ -3,6 +3,8 @@ export type TileMiss =
   /** The source has none there, as beyond its borders or its finest zoom. */
   'absent' | 'refused' | 'notAPicture' | 'unreachable';
 
+export type TileAnswer = { base64: string } | { miss: TileMiss };
+
 const MOST_FAILURES_IN_A_ROW = 4;
 
 /** A mistyped address lacks every tile. This many reach past the zooms that a source may skip. */

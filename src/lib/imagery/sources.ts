@@ -11,6 +11,9 @@ export interface BuiltInSource extends Pick<
   homeUrl: string;
 }
 
+/** The built-in servers' limit, kept by the view and the downloads together. */
+export const REQUESTS_AT_ONCE = 2;
+
 export const BUILT_IN_SOURCES: BuiltInSource[] = [
   {
     id: 'satellite',

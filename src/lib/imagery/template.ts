@@ -3,10 +3,11 @@ import type { TileId } from '../geodesy/mercator';
 
 export const MAX_NAME_CHARS = 60;
 export const MAX_TEMPLATE_CHARS = 2000;
-export const PLACEHOLDERS = ['{z}', '{x}', '{y}'];
+const PLACEHOLDERS = ['{z}', '{x}', '{y}'];
 
 export type NameProblem = 'nameMissing' | 'nameTooLong';
 export type TemplateProblem =
+  | 'templateMissing'
   | 'templateTooLong'
   | 'notHttps'
   | 'lacksPlaceholder'
@@ -42,6 +43,7 @@ const DraftSchema = v.object({
   urlTemplate: v.pipe(
     v.string(),
     v.trim(),
+    rule(text => text !== '', 'templateMissing'),
     rule(text => text.length <= MAX_TEMPLATE_CHARS, 'templateTooLong'),
     v.transform(tidied),
     rule(text => text.startsWith('https://'), 'notHttps'),

@@ -1,4 +1,6 @@
+import type { CachedImagery, TileSupply } from '../../lib/imagery/supply';
 import type { TileId } from '../../lib/geodesy/mercator';
+import type { TileAnswer } from '../../lib/imagery/sourceHealth';
 import { tileUrl } from '../../lib/imagery/template';
 import {
   chunkKey,
@@ -10,22 +12,12 @@ import { Watched } from '../../lib/signals';
 import type { DownloadStep } from '../downloads/downloadQueue';
 import type { TileSourceRecords } from '../repository';
 import { ImageryDownloads, type ImageryTools } from './imageryDownloads';
-import type { TileAnswer } from './tileServers';
 import { TileSources } from './tileSources';
 
-/** The selected source, and its tiles on the device. */
-export interface CachedImagery {
-  source: TileSource;
-  catalogue: Catalogue;
-  /** A picture file as base64. Rejects if it cannot be read. */
-  read(key: ChunkKey): Promise<string>;
-}
-
 /** Imagery sources with their tiles, stored or online. */
-export class Imagery {
+export class Imagery implements TileSupply {
   readonly sources: TileSources;
   readonly downloads: ImageryDownloads;
-  /** Replaced when the selection or the stored tiles change. Null is the plain terrain. */
   readonly cached = new Watched<CachedImagery | null>(null);
 
   private listed = '';
@@ -71,7 +63,6 @@ export class Imagery {
     return this.tools.servers.get(tileUrl(source.urlTemplate, tile), signal);
   }
 
-  /** Drops a tile of the selected source that began like a picture and is none. */
   discard(tile: TileId): void {
     const cached = this.cached.get();
     if (cached) {

@@ -4,6 +4,7 @@ import { DownloadFailure } from '../../lib/downloads/failure';
 import type { LatLon } from '../../lib/geodesy/earth';
 import type { TileId } from '../../lib/geodesy/mercator';
 import { SourceHealth } from '../../lib/imagery/sourceHealth';
+import { REQUESTS_AT_ONCE } from '../../lib/imagery/sources';
 import { tileUrl } from '../../lib/imagery/template';
 import { tilesOfArea } from '../../lib/imagery/tilePlan';
 import type { AreaId } from '../../lib/pack/area';
@@ -15,7 +16,7 @@ import {
   NEARLY_FULL_BYTES,
   type DownloadJob,
 } from '../downloads/downloadQueue';
-import { REQUESTS_AT_ONCE, type TileServers } from './tileServers';
+import type { TileServers } from './tileServers';
 
 /** Tiles are written and recorded this many at a time. */
 const BATCH_TILES = 24;
@@ -153,9 +154,9 @@ export class ImageryDownloads {
 
     const obtain = async (tile: TileId): Promise<FetchedTile[]> => {
       const key = chunkKey('imagery', tile);
-      const neighbours = stored[key] && (await files.read(stored[key]));
-      const answer = neighbours
-        ? { base64: neighbours }
+      const shared = stored[key] && (await files.read(stored[key]));
+      const answer = shared
+        ? { base64: shared }
         : await servers.get(tileUrl(source.urlTemplate, tile), signal);
       if ('base64' in answer) {
         health.notePicture();

@@ -1,14 +1,10 @@
 import { MAX_TILE_BYTES, pictureType } from '../../lib/imagery/picture';
-import type { TileMiss } from '../../lib/imagery/sourceHealth';
+import type { TileAnswer } from '../../lib/imagery/sourceHealth';
+import { REQUESTS_AT_ONCE } from '../../lib/imagery/sources';
 import type { Connection } from '../downloads/packHost';
-
-/** The built-in servers' limit, kept by the view and the downloads together. */
-export const REQUESTS_AT_ONCE = 2;
 
 /** Two views' worth, so that an orbit or a new page asks for nothing twice. */
 const REMEMBERED_TILES = 256;
-
-export type TileAnswer = { base64: string } | { miss: TileMiss };
 
 export interface TileServerAccess {
   connection: Connection;
