@@ -24,6 +24,8 @@ export interface Flight {
   cuts: Set<number>;
   /** Whether the first station follows the last. */
   loops: boolean;
+  /** How far the middle of the screen is above the focus. */
+  lookOverDeg: number;
 }
 
 export interface Pose {
@@ -49,8 +51,6 @@ const NEAREST_OBSTACLE = 0.1;
 const PROBE_EVERY_M = 40;
 const MOST_PROBES = 32;
 const CLIMB_REACH = 3 * STATIONS_PER_S;
-/** The focus lies below the middle of the screen, which leaves room for the skyline. */
-const LOOK_OVER_DEG = 7;
 
 export function between(from: LatLon, to: LatLon, share: number): LatLon {
   return {
@@ -145,6 +145,6 @@ export function poseAt(flight: Flight, share: number): Pose {
   return {
     eye,
     headingDeg: bearingDeg,
-    pitchDeg: elevationDeg + LOOK_OVER_DEG,
+    pitchDeg: elevationDeg + flight.lookOverDeg,
   };
 }

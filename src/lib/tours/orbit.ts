@@ -13,8 +13,10 @@ import {
 } from './flight';
 
 const LAP_S = 60;
-const RADIUS_M = { least: 1200, most: 2500 };
-const RISE_PER_RADIUS = 0.2;
+const RADIUS_M = { least: 1500, most: 3500 };
+const RISE_PER_RADIUS = 0.1;
+/** A summit's top is above the middle, so that its flanks are clear of the controls. */
+const LOOK_OVER_DEG = -3;
 
 /** A circle round the target, which starts on the side that it is seen from. */
 export async function planOrbit(
@@ -33,5 +35,5 @@ export async function planOrbit(
   }));
   const lift = { riseM: radiusM * RISE_PER_RADIUS, loops: true };
   const stations = await lifted(plan, lift, groundHeights);
-  return { stations, cuts: new Set(), loops: true };
+  return { stations, cuts: new Set(), loops: true, lookOverDeg: LOOK_OVER_DEG };
 }

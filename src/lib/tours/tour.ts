@@ -23,6 +23,8 @@ const LONGEST_S = 600;
 const TRAILING_S = 5;
 const TRAILING_M = { least: 500, most: 12_000 };
 const RISE_PER_TRAILING = 0.4;
+/** Leaves room for the skyline and its names. */
+const LOOK_OVER_DEG = 7;
 
 /** Shorter gaps between segments are flown across. */
 const SHORTEST_CUT_M = 1000;
@@ -151,5 +153,10 @@ export async function planTour(
   );
   let count = 0;
   const cuts = flown.slice(0, -1).map(leg => (count += leg.length));
-  return { stations: flown.flat(), cuts: new Set(cuts), loops: false };
+  return {
+    stations: flown.flat(),
+    cuts: new Set(cuts),
+    loops: false,
+    lookOverDeg: LOOK_OVER_DEG,
+  };
 }
