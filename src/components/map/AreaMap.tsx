@@ -73,7 +73,7 @@ export function AreaMap({ focus, chosen, onTap }: AreaMapProps): ReactElement {
     () => ({ viewpoint, user, chosen }),
     [viewpoint, user, chosen],
   );
-  const overlays = useOverlays(marks);
+  const overlays = useOverlays(marks, credit !== null);
   const tags = useNameTags(frame, marks);
 
   function zoomBy(steps: number): void {

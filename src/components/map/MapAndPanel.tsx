@@ -10,6 +10,9 @@ interface MapAndPanelProps {
   list: ReactNode;
 }
 
+/** A split screen can be wider than high, and still too narrow for two columns. */
+const MIN_WIDE_PT = 520;
+
 export function MapAndPanel({
   map,
   panel,
@@ -17,7 +20,7 @@ export function MapAndPanel({
 }: MapAndPanelProps): ReactElement {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const isWide = width > height;
+  const isWide = width > height && width >= MIN_WIDE_PT;
   const isCovered = !!list;
   return (
     <View style={[styles.fill, isWide && styles.wide]}>

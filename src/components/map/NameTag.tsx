@@ -6,9 +6,10 @@ import { AppText } from '../common/AppText';
 import { mapInks } from './mapStyle';
 
 const SYMBOL_PT = 8;
+const PADDING_PT = 3;
 
 /** From the tag's left edge to the middle of its symbol. */
-export const NAME_TAG_INSET_PT = SYMBOL_PT / 2;
+export const NAME_TAG_INSET_PT = PADDING_PT + SYMBOL_PT / 2;
 
 /** A name on the 2D map. It is the system's text, so every script is drawn with no glyph files. */
 export function NameTag({ place, text }: MapName): ReactElement {
@@ -36,7 +37,15 @@ export function NameTag({ place, text }: MapName): ReactElement {
 }
 
 const useStyles = themed(palette => ({
-  tag: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  // A plate rather than a halo: it keeps the contrast over stripes and imagery.
+  tag: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: PADDING_PT,
+    borderRadius: 4,
+    backgroundColor: `${palette.background}C0`,
+  },
   summit: {
     borderLeftWidth: SYMBOL_PT / 2,
     borderRightWidth: SYMBOL_PT / 2,
@@ -51,11 +60,5 @@ const useStyles = themed(palette => ({
     borderRadius: SYMBOL_PT,
     backgroundColor: palette.text,
   },
-  // A plate rather than a halo: it keeps the contrast over stripes and imagery.
-  text: {
-    fontWeight: '500',
-    paddingHorizontal: 3,
-    borderRadius: 4,
-    backgroundColor: `${palette.background}C0`,
-  },
+  text: { fontWeight: '500' },
 }));

@@ -93,8 +93,13 @@ function drawing(
   };
 }
 
-export function areaLayers(source: string, { palette }: Theme): Layers {
-  const ink = palette.secondary;
+export function areaLayers(
+  source: string,
+  { palette }: Theme,
+  isOverImagery: boolean,
+): Layers {
+  // Teal is lost on a satellite's forests.
+  const ink = isOverImagery ? palette.primary : palette.secondary;
   return [
     {
       ...drawing(source, 'stripes', 'line'),

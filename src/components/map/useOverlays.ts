@@ -6,7 +6,10 @@ import { useTheme } from '../../styles/theme';
 import { areaLayers, markLayers } from './mapStyle';
 
 /** The areas on the device; over them the chosen point and its cell, the viewpoint and the user. */
-export function useOverlays(marks: MapMarks): MapOverlay[] {
+export function useOverlays(
+  marks: MapMarks,
+  isOverImagery: boolean,
+): MapOverlay[] {
   const theme = useTheme();
   // A download changes its byte counts a few times a second, and the map shows none of them.
   const states = JSON.stringify(
@@ -16,9 +19,9 @@ export function useOverlays(marks: MapMarks): MapOverlay[] {
     () => ({
       id: 'areas',
       data: areaShapes(JSON.parse(states)),
-      layers: areaLayers('areas', theme),
+      layers: areaLayers('areas', theme, isOverImagery),
     }),
-    [states, theme],
+    [states, theme, isOverImagery],
   );
   return useMemo(
     () => [
