@@ -89,13 +89,33 @@ describe('syntax', () => {
 });
 
 describe('Android', () => {
-  it('asks only for the network and for location in the foreground', () => {
+  it('asks only for the network, location in the foreground and where a photo was taken', () => {
     expect(
       captures(
         read(MANIFEST),
         /<uses-permission android:name="android\.permission\.(\w+)" \/>/g,
       ),
-    ).toEqual(['INTERNET', 'ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION']);
+    ).toEqual([
+      'INTERNET',
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'ACCESS_MEDIA_LOCATION',
+    ]);
+  });
+
+  it.each(['VIEW', 'SEND'])('takes GPX files and photos by %s', action => {
+    const filters = xmllint(
+      '--xpath',
+      `//intent-filter[action/@*="android.intent.action.${action}"][category/@*="android.intent.category.DEFAULT"]`,
+      MANIFEST,
+    );
+    expect(captures(filters, /mimeType="(.+?)"/g)).toEqual(
+      expect.arrayContaining([
+        'application/gpx+xml',
+        'application/octet-stream',
+        'image/*',
+      ]),
+    );
   });
 
   it('has every resource that it refers to', () => {
@@ -164,6 +184,17 @@ describe('iOS', () => {
       MARKETING_VERSION: version,
     };
     expect(settings).toMatchObject([expected, expected]);
+  });
+
+  it('opens copies of GPX files and photos', () => {
+    expect(plistTexts('LSItemContentTypes')).toEqual(
+      expect.arrayContaining([
+        ...plistTexts('UTTypeIdentifier'),
+        'public.image',
+      ]),
+    );
+    expect(plistTexts('public.filename-extension')).toEqual(['gpx']);
+    expect(read(INFO_PLIST)).toMatch(/InPlace<\/key>\s*<false\/>/);
   });
 
   it('turns to landscape', () => {

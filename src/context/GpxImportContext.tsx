@@ -3,6 +3,7 @@ import {
   createContext,
   useCallback,
   useEffect,
+  useEffectEvent,
   useMemo,
   useState,
   type PropsWithChildren,
@@ -63,19 +64,22 @@ export function GpxImportProvider({
     [importer, toast, showTrack, showMarker],
   );
 
+  const takeIncoming = useEffectEvent((file: UserFile) => {
+    bringViewToFront();
+    void take(file);
+  });
+
+  // Listening anew would open the app's first file again.
   useEffect(() => {
     const stops = [
-      onIncomingFile('gpx', file => {
-        bringViewToFront();
-        void take(file);
-      }),
+      onIncomingFile('gpx', file => takeIncoming(file)),
       onIncomingFile('failure', error => {
         bringViewToFront();
         importer.fail(error);
       }),
     ];
     return () => stops.forEach(stop => stop());
-  }, [importer, take]);
+  }, [importer]);
 
   const value = useMemo<GpxImporting>(
     () => ({

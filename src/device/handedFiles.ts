@@ -1,4 +1,5 @@
 import { Linking, Platform } from 'react-native';
+import type { StopListening } from '../lib/signals';
 import type { UserFile } from '../lib/userFile';
 import { cachedFile } from './cachedFile';
 import { removeIfPresent } from './files';
@@ -22,12 +23,13 @@ async function open(url: string): Promise<UserFile> {
 /** Tells of the file that the app was opened with, and of each one after. */
 export function watchHandedFiles(
   listener: (opening: Promise<UserFile>) => void,
-): void {
+): StopListening {
   function hear(url: string): void {
     if (/^(content|file):\/\//.test(url)) {
       listener(open(url));
     }
   }
-  Linking.addEventListener('url', ({ url }) => hear(url));
+  const subscription = Linking.addEventListener('url', ({ url }) => hear(url));
   openingUrl().then(hear);
+  return () => subscription.remove();
 }

@@ -11,7 +11,8 @@ interface Arrivals {
 }
 
 const arrivals = new Emitter<Arrivals>();
-let watching = false;
+let listeners = 0;
+let stopWatching: StopListening | undefined;
 
 async function sort(opening: Promise<UserFile>): Promise<void> {
   try {
@@ -30,9 +31,15 @@ export function onIncomingFile<Kind extends keyof Arrivals>(
   kind: Kind,
   listener: (arrival: Arrivals[Kind]) => void,
 ): StopListening {
-  if (!watching) {
-    watching = true;
-    watchHandedFiles(sort);
+  // Android may mount the app afresh, for a new file, in JavaScript that is still running.
+  if (listeners++ === 0) {
+    stopWatching = watchHandedFiles(sort);
   }
-  return arrivals.on(kind, listener);
+  const stop = arrivals.on(kind, listener);
+  return () => {
+    stop();
+    if (--listeners === 0) {
+      stopWatching?.();
+    }
+  };
 }
