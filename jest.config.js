@@ -30,7 +30,7 @@ const phoneProject = platform => ({
   haste: { ...phonePreset.haste, defaultPlatform: platform },
   transform: { ...phonePreset.transform, '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@[^/]+/)?[^/]*react-native|@react-native|@react-navigation|@shopify|@op-engineering|standard-navigation|exifr)',
+    'node_modules/(?!(@[^/]+/)?[^/]*react-native|@react-native|@react-navigation|@shopify|@op-engineering|standard-navigation|exifr|@exodus|encoding-sniffer)',
   ],
   setupFiles: [
     ...phonePreset.setupFiles,

@@ -9,11 +9,13 @@ import { CrashGuard } from './components/common/CrashGuard';
 import { RendererPage } from './components/panorama/RendererPage';
 import { AreasProvider } from './context/AreasContext';
 import { DrapedLinesProvider } from './context/DrapedLinesContext';
+import { GpxImportProvider } from './context/GpxImportContext';
 import { ImageryProvider } from './context/ImageryContext';
 import { LocatingProvider } from './context/LocatingContext';
 import { NameSearchProvider } from './context/NameSearchContext';
 import { PanoramaProvider } from './context/PanoramaContext';
 import { PathsProvider } from './context/PathsContext';
+import { PathsInViewProvider } from './context/PathsInViewContext';
 import { PhotoProvider } from './context/PhotoContext';
 import { RepositoryProvider } from './context/RepositoryContext';
 import { RoutingProvider } from './context/RoutingContext';
@@ -44,7 +46,11 @@ function PageAndScreens(): ReactElement {
                             <DrapedLinesProvider>
                               <RoutingProvider>
                                 <PhotoProvider>
-                                  <Screens />
+                                  <PathsInViewProvider>
+                                    <GpxImportProvider>
+                                      <Screens />
+                                    </GpxImportProvider>
+                                  </PathsInViewProvider>
                                 </PhotoProvider>
                               </RoutingProvider>
                             </DrapedLinesProvider>

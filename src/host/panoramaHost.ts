@@ -7,6 +7,7 @@ import type { Display } from '../panorama/messages';
 import { ChunkFeed } from './chunkFeed';
 import { Compass } from './compass';
 import { InputQueue } from './inputQueue';
+import { MarkerPins } from './markerPins';
 import { PageLink } from './pageLink';
 import { Progress } from './progress';
 import { Retained } from './retained';
@@ -46,6 +47,7 @@ export class PanoramaHost implements PanoramaApi {
     position => ({ type: 'user', position }),
     this.link,
   );
+  readonly pins = new MarkerPins(this.link, this.viewer);
   readonly compass = new Compass(this.link, this.input);
 
   constructor() {

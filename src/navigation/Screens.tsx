@@ -10,7 +10,9 @@ import { StatusBar } from 'react-native';
 import { APP_NAME } from '../config';
 import { Info } from '../screens/Info';
 import { Layers } from '../screens/Layers';
+import { MarkerForm } from '../screens/MarkerForm';
 import { PanoramaView } from '../screens/PanoramaView';
+import { PathsAndMarkers } from '../screens/PathsAndMarkers';
 import { PlaceSearch } from '../screens/PlaceSearch';
 import { SetTime } from '../screens/SetTime';
 import { Settings } from '../screens/Settings';
@@ -22,7 +24,7 @@ import { navigationRef, type RouteParams } from './routes';
 const Stack = createNativeStackNavigator<RouteParams>();
 
 const SLIDES_UP = {
-  presentation: 'modal',
+  presentation: 'fullScreenModal',
   animation: 'slide_from_bottom',
 } as const;
 
@@ -69,6 +71,12 @@ export function Screens(): ReactElement {
         <Stack.Screen name="Settings" component={Settings} />
         <Stack.Screen name="Storage" component={StorageList} />
         <Stack.Screen name="Info" component={Info} />
+        <Stack.Screen name="Paths" component={PathsAndMarkers} />
+        <Stack.Screen
+          name="MarkerForm"
+          component={MarkerForm}
+          options={SLIDES_UP}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

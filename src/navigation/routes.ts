@@ -1,5 +1,6 @@
 import {
   createNavigationContainerRef,
+  StackActions,
   useNavigation,
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
@@ -26,6 +27,13 @@ export const navigationRef = createNavigationContainerRef<RouteParams>();
 
 export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();
+}
+
+/** Closes every screen over the 3D View. */
+export function showView(): void {
+  if (navigationRef.isReady()) {
+    navigationRef.dispatch(StackActions.popTo('View'));
+  }
 }
 
 function onRouteChange(listener: () => void): () => void {

@@ -2,6 +2,7 @@ import type { Feature, PageParts } from './feature';
 import { ImageryLayer } from './imagery/imageryLayer';
 import { NameIndexer } from './names/nameIndexer';
 import { PhotoPane } from './photo/photoPane';
+import { PinBoard } from './pins/pinBoard';
 import { Heavens } from './sky/heavens';
 import { Photographer } from './snapshot/photographer';
 import { Pilot } from './tours/pilot';
@@ -12,6 +13,7 @@ export const FEATURES: (new (parts: PageParts) => Feature)[] = [
   Heavens,
   ImageryLayer,
   Pilot,
+  PinBoard,
   PhotoPane,
   Photographer,
 ];

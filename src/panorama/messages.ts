@@ -8,6 +8,7 @@ import type { Standpoint, Travel, Viewpoint } from '../lib/viewpoint';
 import type { ImageryFromPage, ImageryToPage } from './imagery/messages';
 import type { FromNames, ToNames } from './names/messages';
 import type { PhotoFromPage, PhotoToPage } from './photo/messages';
+import type { PinsFromPage, PinsToPage } from './pins/messages';
 import type { ToSky } from './sky/messages';
 import type { SnapshotFromPage, SnapshotToPage } from './snapshot/messages';
 import type { TourFromPage, TourToPage } from './tours/messages';
@@ -35,6 +36,7 @@ export interface Display {
 }
 
 export type ToPage =
+  | PinsToPage
   | SnapshotToPage
   | PhotoToPage
   | TourToPage
@@ -70,6 +72,7 @@ export interface ScreenLabel {
 export type PageFailure = 'noWebGl' | 'contextLost' | 'crashed';
 
 export type FromPage =
+  | PinsFromPage
   | SnapshotFromPage
   | PhotoFromPage
   | TourFromPage

@@ -14,6 +14,7 @@ import { TouchSurface } from '../components/panorama/TouchSurface';
 import { ViewButtons } from '../components/panorama/ViewButtons';
 import { ViewpointCorner } from '../components/panorama/ViewpointCorner';
 import { Welcome } from '../components/panorama/Welcome';
+import { ImportNotice } from '../components/paths/ImportStatus';
 import { PhotoCard } from '../components/photo/PhotoCard';
 import { SpotSheets } from '../components/place/SpotSheets';
 import { CompassCorrection } from '../components/sensor/CompassCorrection';
@@ -63,7 +64,7 @@ export function PanoramaView(): ReactElement {
                   onRetry={() => host.link.retry()}
                 />
               )}
-              <PhotoCard />
+              <ImportNotice />
               <LocatePrompt />
               <AreaBanner />
             </>
@@ -73,6 +74,7 @@ export function PanoramaView(): ReactElement {
             <>
               <TrailLegend />
               <TourPlayer />
+              <PhotoCard />
               <ViewpointCorner />
               <ImageryCredit />
             </>

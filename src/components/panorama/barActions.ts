@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
 import Layers from 'lucide-react-native/icons/layers';
+import Route from 'lucide-react-native/icons/route';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { useSnapshot } from '../../hooks/useSnapshot';
@@ -16,7 +17,7 @@ export interface BarAction {
 
 /** The bar's buttons, in order. */
 export function useBarActions(): BarAction[] {
-  const { t } = useTranslation(['view', 'photo']);
+  const { t } = useTranslation(['view', 'paths', 'photo']);
   const navigation = useAppNavigation();
   const { setTime, openInMaps, settings } = useSkyActions();
   const takeSnapshot = useSnapshot();
@@ -26,6 +27,12 @@ export function useBarActions(): BarAction[] {
       label: t('bar.search'),
       testID: 'search-button',
       onPress: () => navigation.navigate('Search'),
+    },
+    {
+      icon: Route,
+      label: t('paths:title'),
+      testID: 'paths-button',
+      onPress: () => navigation.navigate('Paths'),
     },
     {
       icon: Layers,
