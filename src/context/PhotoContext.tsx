@@ -1,4 +1,3 @@
-import { StackActions } from '@react-navigation/native';
 import {
   createContext,
   useEffect,
@@ -17,7 +16,7 @@ import { PhotoPlacer } from '../host/photoPlacer';
 import { formatBytes } from '../lib/format';
 import { MAX_FILE_BYTES } from '../lib/userFile';
 import { i18n } from '../locales';
-import { navigationRef } from '../navigation/routes';
+import { showView } from '../navigation/routes';
 import { usePanoramaHost } from './PanoramaContext';
 import { useSensorMode } from './SensorModeContext';
 import { useToast } from './ToastContext';
@@ -32,12 +31,6 @@ const PhotoContext = createContext<PhotoParts | null>(null);
 function screenAspect(): number {
   const { width, height } = Dimensions.get('window');
   return width / height;
-}
-
-function showView(): void {
-  if (navigationRef.isReady()) {
-    navigationRef.dispatch(StackActions.popTo('View'));
-  }
 }
 
 export function PhotoProvider({ children }: PropsWithChildren): ReactElement {
