@@ -24,3 +24,9 @@ export type NoRouteCause =
   'noTrailAtStart' | 'noTrailAtTarget' | 'notConnected' | 'tooFar';
 
 export type RouteOutcome = { route: Route } | { cause: NoRouteCause };
+
+/** A route begins and ends on a trail within this distance of the places asked for. */
+export const TRAIL_REACH_M = 500;
+
+/** Between a route's ends, in a straight line. */
+export const LONGEST_SPAN_M = 50_000;

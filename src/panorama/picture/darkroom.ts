@@ -2,6 +2,7 @@ import type { PixelGrid } from '../../lib/picture/depthMap';
 import { PATCH_INNER_PX, PATCH_PX } from '../../lib/picture/patchGrid';
 import type { Fineness } from '../../lib/terrain/rayWalker';
 import type { Gl } from '../gl';
+import { StrokePainter } from '../trails/strokePainter';
 import type { TerrainWorker } from '../worker/client';
 import type { DepthReply } from '../worker/protocol';
 import { Glimpse } from './glimpse';
@@ -26,13 +27,16 @@ export class Darkroom {
   runsUnderWay = 0;
   glimpseUnderWay = false;
   private readonly queue: Negative[] = [];
+  private readonly lines: StrokePainter;
 
   constructor(
     private readonly gl: Gl,
     private readonly worker: TerrainWorker,
     private readonly shader: TerrainShader,
     private readonly wake: () => void,
-  ) {}
+  ) {
+    this.lines = new StrokePainter(gl);
+  }
 
   get hasWork(): boolean {
     return this.queue.length > 0;
@@ -77,7 +81,7 @@ export class Darkroom {
           { ...stage, eye: reply.eye },
           grid,
         );
-        this.shader.shade(glimpse.texture, grid.columns, grid.rows, 0);
+        this.print(negative, glimpse.texture, [grid.columns, grid.rows], 0);
         this.queue.shift();
         this.glimpseUnderWay = false;
         return glimpse;
@@ -89,10 +93,10 @@ export class Darkroom {
           strip: run.strip,
           row: run.row + negative.done,
         });
-        this.shader.shade(
+        this.print(
+          negative,
           texture,
-          PATCH_PX,
-          PATCH_PX,
+          [PATCH_PX, PATCH_PX],
           negative.done * PATCH_INNER_PX,
         );
       }
@@ -102,6 +106,17 @@ export class Darkroom {
       }
     }
     return null;
+  }
+
+  /** The terrain, then the lines on it, so that they cost a turn nothing. */
+  private print(
+    { reply, stage }: Negative,
+    picture: WebGLTexture,
+    sizePx: [number, number],
+    firstRow: number,
+  ): void {
+    this.shader.shade(picture, ...sizePx, firstRow);
+    this.lines.paint(reply.strokes, stage, sizePx, firstRow);
   }
 
   private async order(

@@ -6,6 +6,7 @@ import {
 } from '../../lib/geodesy/earth';
 import { columnBearing, paintDepthMap } from '../../lib/picture/depthMap';
 import { tileIsWithin, type TileId } from '../../lib/geodesy/mercator';
+import { strokesOn } from '../../lib/lines/strokes';
 import type { GroundFrame } from '../../lib/picture/groundFrame';
 import { HUMMOCKS, Hummocks } from '../../lib/picture/hummocks';
 import { LIGHT_LEVELS, LightMapper } from '../../lib/picture/lightMap';
@@ -13,9 +14,17 @@ import { noiseTexture } from '../../lib/picture/noise';
 import { survey } from '../../lib/sightlines/survey';
 import type { Landscape } from '../../lib/terrain/landscape';
 import { Profile } from '../../lib/terrain/profile';
-import { ladderFor, RayWalker, STANDARD } from '../../lib/terrain/rayWalker';
+import {
+  ladderFor,
+  RayWalker,
+  STANDARD,
+  type Fineness,
+} from '../../lib/terrain/rayWalker';
 import { MIN_CLEARANCE_M } from '../../lib/terrain/standing';
 import { TerrainCursor } from '../../lib/terrain/terrainCursor';
+import { planRoute } from '../../lib/trails/planRoute';
+import type { TrailStore } from '../../lib/trails/trailStore';
+import { LineJobs } from './lineJobs';
 import type { DepthReply, DepthRequest, Jobs } from './protocol';
 import { SurfaceSlots } from './surfaceSlots';
 
@@ -34,9 +43,10 @@ function breathe(): Promise<void> {
   });
 }
 
-export function jobsOn(landscape: Landscape): Jobs {
+export function jobsOn(landscape: Landscape, trails: TrailStore): Jobs {
   const { terrain } = landscape;
   const slots = new SurfaceSlots();
+  const lines = new LineJobs(landscape, trails);
   let latestSurvey = 0;
   let noise: Uint8Array | null = null;
 
@@ -57,12 +67,21 @@ export function jobsOn(landscape: Landscape): Jobs {
     );
   }
 
+  /** Makes walkers over the ground as pictures show it. */
+  async function walkersFrom(
+    eye: GeoPoint,
+    frame: GroundFrame,
+    fineness: Fineness,
+  ): Promise<() => RayWalker> {
+    const ladder = ladderFor(terrain, eye.lat, fineness);
+    const hummocks = await hummocksRound(eye, frame);
+    return () =>
+      new RayWalker(terrain, aboveGround(eye), ladder, false, hummocks);
+  }
+
   async function depth(request: DepthRequest): Promise<DepthReply> {
     const { grid, frame } = request;
-    const ladder = ladderFor(terrain, request.eye.lat, request.fineness);
-    const hummocks = await hummocksRound(request.eye, frame);
-    const newWalker = (): RayWalker =>
-      new RayWalker(terrain, aboveGround(request.eye), ladder, false, hummocks);
+    const newWalker = await walkersFrom(request.eye, frame, request.fineness);
     if (request.patient) {
       await landscape.settle(() => {
         const profile = new Profile(newWalker());
@@ -79,13 +98,20 @@ export function jobsOn(landscape: Landscape): Jobs {
         }
       });
     }
+    // The draft picture does not wait for trails.
+    const draped = await lines.drapedFor(
+      request,
+      newWalker,
+      request.patient && noise !== null,
+    );
     const { slotOf, uploads, placements } = slots.lend(frame);
     const { result } = landscape.peek(() => {
       const walker = newWalker();
       return { ...paintDepthMap(walker, grid, frame, slotOf), eye: walker.eye };
     });
     landscape.tidy(request.eye);
-    return { ...result, uploads, placements };
+    const strokes = strokesOn(draped, grid, result);
+    return { ...result, uploads, placements, strokes };
   }
 
   return {
@@ -93,6 +119,20 @@ export function jobsOn(landscape: Landscape): Jobs {
     stand: viewpoint => landscape.stand(viewpoint),
     ground: position => landscape.groundAt(position),
     noise: async () => (noise = noiseTexture()).slice(),
+
+    route: (from, to) => planRoute(landscape, trails, from, to),
+    setLine: async (id, line) => lines.linework.setLine(id, line),
+
+    showTrails: async on => {
+      lines.trailsOn = on;
+    },
+
+    trailView: async (eye, frame, detail) =>
+      lines.viewFrom(
+        eye,
+        await walkersFrom(eye, frame, { ...STANDARD, detail }),
+        detail,
+      ),
 
     heights: positions =>
       landscape.settle(() => {

@@ -1,4 +1,5 @@
 import { Landscape } from '../../lib/terrain/landscape';
+import { TrailStore } from '../../lib/trails/trailStore';
 import { ChunkInbox } from './chunkInbox';
 import { jobsOn } from './jobs';
 import type { FromWorker, ToWorker } from './protocol';
@@ -8,8 +9,10 @@ function buffersIn(value: unknown): ArrayBuffer[] {
   if (ArrayBuffer.isView(value)) {
     return [value.buffer as ArrayBuffer];
   }
-  const { words, bytes, uploads } = Object(value);
-  return [words, bytes, ...(uploads ?? [])].filter(Boolean).flatMap(buffersIn);
+  const { words, bytes, strokes, uploads } = Object(value);
+  return [words, bytes, strokes, ...(uploads ?? [])]
+    .filter(Boolean)
+    .flatMap(buffersIn);
 }
 
 function post(message: FromWorker): void {
@@ -19,11 +22,13 @@ function post(message: FromWorker): void {
 
 const inbox = new ChunkInbox(post);
 const landscape = new Landscape(inbox);
-const jobs = jobsOn(landscape);
+const trails = new TrailStore(landscape);
+const jobs = jobsOn(landscape, trails);
 
 async function handle(message: ToWorker): Promise<void> {
   switch (message.type) {
     case 'catalogue':
+      trails.setCatalogue(message.catalogue);
       return landscape.setCatalogue(message.catalogue);
     case 'chunk':
       return inbox.accept(message.key, message.base64, message.last);

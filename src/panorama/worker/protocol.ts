@@ -1,10 +1,14 @@
 import type { Direction, GeoPoint, LatLon } from '../../lib/geodesy/earth';
+import type { DrapedLine } from '../../lib/lines/drapedLine';
 import type { DepthMap, PixelGrid } from '../../lib/picture/depthMap';
 import type { GroundFrame } from '../../lib/picture/groundFrame';
 import type { LightMap } from '../../lib/picture/lightMap';
 import type { Outlook } from '../../lib/sightlines/sight';
 import type { Wedge } from '../../lib/sightlines/survey';
 import type { Fineness } from '../../lib/terrain/rayWalker';
+import type { Grade } from '../../lib/trails/grade';
+import type { RouteOutcome } from '../../lib/trails/route';
+import type { Stretch } from '../../lib/trails/stretches';
 import type { Standpoint, Viewpoint } from '../../lib/viewpoint';
 import type { FromPage, ToPage } from '../messages';
 
@@ -29,6 +33,14 @@ export interface DepthReply extends DepthMap {
   uploads: SurfaceUpload[];
   /** For each slot: the tile's west and north edges in the ground frame, its cell size, and a spare. */
   placements: Float32Array;
+  /** The trails and other lines in sight. */
+  strokes: Float32Array;
+}
+
+/** The trails round an eye. */
+export interface TrailView {
+  grades: Grade[];
+  stretches: Stretch[];
 }
 
 /** What the page can ask of its worker. */
@@ -49,6 +61,14 @@ export interface Jobs {
     direction: Direction,
     detail: number,
   ): Promise<GeoPoint | null>;
+  showTrails(on: boolean): Promise<void>;
+  setLine(id: string, line: DrapedLine | null): Promise<void>;
+  trailView(
+    eye: GeoPoint,
+    frame: GroundFrame,
+    detail: number,
+  ): Promise<TrailView>;
+  route(from: LatLon, to: LatLon): Promise<RouteOutcome>;
 }
 
 export type ChunkMessage = Extract<
