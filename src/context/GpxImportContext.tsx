@@ -1,4 +1,3 @@
-import { StackActions } from '@react-navigation/native';
 import {
   createContext,
   useCallback,
@@ -15,7 +14,7 @@ import { pickFile } from '../device/pickFile';
 import { useProvided } from '../hooks/useProvided';
 import type { UserFile } from '../lib/userFile';
 import { i18n } from '../locales';
-import { navigationRef } from '../navigation/routes';
+import { showView } from '../navigation/routes';
 import { GpxImport } from '../offline/gpxImport';
 import { usePathLibrary } from './PathsContext';
 import { usePathsInView } from './PathsInViewContext';
@@ -27,12 +26,6 @@ interface GpxImporting extends Pick<GpxImport, 'state' | 'dismiss'> {
 }
 
 const GpxImportContext = createContext<GpxImporting | null>(null);
-
-function bringViewToFront(): void {
-  if (navigationRef.isReady()) {
-    navigationRef.dispatch(StackActions.popTo('View'));
-  }
-}
 
 export function GpxImportProvider({
   children,
@@ -65,7 +58,7 @@ export function GpxImportProvider({
   );
 
   const takeIncoming = useEffectEvent((file: UserFile) => {
-    bringViewToFront();
+    showView();
     void take(file);
   });
 
@@ -74,7 +67,7 @@ export function GpxImportProvider({
     const stops = [
       onIncomingFile('gpx', file => takeIncoming(file)),
       onIncomingFile('failure', error => {
-        bringViewToFront();
+        showView();
         importer.fail(error);
       }),
     ];
@@ -86,7 +79,7 @@ export function GpxImportProvider({
       state: importer.state,
       dismiss: importer.dismiss,
       // Any type, since few systems know GPX by its own.
-      choose: () => void pickFile().then(take, importer.fail),
+      choose: () => pickFile().then(take, importer.fail),
     }),
     [importer, take],
   );

@@ -16,7 +16,9 @@ const LibraryContext = createContext<PathLibrary | null>(null);
 export function PathsProvider({ children }: PropsWithChildren): ReactElement {
   const repository = useRepository();
   const [library] = useState(() => new PathLibrary(repository));
-  useEffect(() => void library.load(), [library]);
+  useEffect(() => {
+    void library.load();
+  }, [library]);
   return <LibraryContext value={library}>{children}</LibraryContext>;
 }
 
