@@ -28,8 +28,8 @@ export function SwitchRow({
         <Switch
           value={value}
           onValueChange={onChange}
-          trackColor={{ false: palette.idle, true: palette.secondary }}
-          thumbColor="white"
+          trackColor={{ false: palette.idle, true: palette.primary }}
+          thumbColor={value ? palette.secondary : 'white'}
         />
       }
     />

@@ -9,6 +9,8 @@ interface MoonGlyphProps {
 }
 
 const SIZE_PT = 28;
+/** Golden, or a full moon on a white card would read as an empty ring. */
+const MOONLIGHT = '#F7DE94';
 
 /** The moon as it stands in the sky, its lit side toward the sun. */
 export function MoonGlyph({ sky }: MoonGlyphProps): ReactElement {
@@ -21,7 +23,7 @@ export function MoonGlyph({ sky }: MoonGlyphProps): ReactElement {
       <Circle r={10} fill={skies.dusk.deep} />
       <Path
         d={lit}
-        fill={skies.day.snow}
+        fill={MOONLIGHT}
         transform={`rotate(${(-Math.atan2(up, right) / RAD_PER_DEG).toFixed(1)})`}
       />
     </Svg>

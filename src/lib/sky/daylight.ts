@@ -29,6 +29,7 @@ interface Mood {
   toward: number[];
 }
 
+const GLOW_GAIN = 2;
 const STOPS_DEG = [0, 6.5, 13, 22, 52];
 
 const MOODS: Mood[] = [
@@ -139,7 +140,12 @@ export function skyColour(
       (total, row) => total + lerp(row[1 + part], row[4 + part], sunward),
       0,
     );
-    return Math.min(1, sum / rows.length + glowPart * nearSun);
+    // Eased toward white: cutting off one part alone would turn an orange glow green.
+    return lerp(
+      sum / rows.length,
+      1,
+      Math.min(1, GLOW_GAIN * glowPart * nearSun),
+    );
   });
 }
 

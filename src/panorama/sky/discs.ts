@@ -17,6 +17,7 @@ import type { Gl } from '../gl';
 import discParts from './shaders/disc.glsl';
 import vertex from './shaders/disc.vert.glsl';
 import moonFragment from './shaders/moon.frag.glsl';
+import mottle from './shaders/mottle.glsl';
 import sunFragment from './shaders/sun.frag.glsl';
 import { SkyMesh } from './skyMesh';
 
@@ -82,7 +83,7 @@ export class SunAndMoon {
 
   constructor(gl: Gl) {
     this.sun = new DiscMesh(gl, sunFragment);
-    this.moon = new DiscMesh(gl, moonFragment);
+    this.moon = new DiscMesh(gl, mottle + moonFragment);
   }
 
   draw(frame: PageFrame, sky: SkyState): void {

@@ -82,7 +82,7 @@ export class Grid {
         lerp(1, 0.45, night),
         lerp(1, 0.85, night),
         lerp(1, 0.85, night),
-        lerp(0.9, 0.45, night),
+        lerp(0.7, 0.45, night),
       ],
     });
   }

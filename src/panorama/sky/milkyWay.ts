@@ -10,6 +10,7 @@ import type { PageFrame } from '../feature';
 import type { Gl } from '../gl';
 import fragment from './shaders/milkyWay.frag.glsl';
 import vertex from './shaders/milkyWay.vert.glsl';
+import mottle from './shaders/mottle.glsl';
 import { SkyMesh, stripIndices } from './skyMesh';
 
 const STEP_DEG = 10;
@@ -42,7 +43,7 @@ export class MilkyWay {
     ]);
     this.mesh = new SkyMesh(gl, {
       vertex,
-      fragment,
+      fragment: mottle + fragment,
       primitive: gl.TRIANGLES,
       arrays: { mapPosition: { numComponents: 2, data }, indices },
       fixed: { frame: 'galactic', points },
@@ -57,6 +58,10 @@ export class MilkyWay {
   }
 
   draw(frame: PageFrame, sky: SkyState, strength: number): void {
-    this.mesh.draw(frame, sky, { map: this.map, strength });
+    this.mesh.draw(frame, sky, {
+      map: this.map,
+      mapDeg: [360, 2 * MILKY_WAY.reachDeg],
+      strength,
+    });
   }
 }

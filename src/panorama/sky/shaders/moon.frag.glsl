@@ -32,23 +32,14 @@ float spot(vec2 place, vec2 centre, float radius) {
   return exp(-dot(away, away));
 }
 
-float mottle(vec2 place) {
-  float sum = 0.0;
-  for (int octave = 0; octave < 5; octave++) {
-    sum += sin(place.x + 1.7 * sin(place.y)) * sin(place.y + 1.3) * pow(0.68, float(octave));
-    place = mat2(1.5, 1.2, -1.2, 1.5) * place + 2.0;
-  }
-  return sum;
-}
-
 float albedo(vec2 place) {
   float sea = 0.0;
   for (int index = 0; index < SEAS; index++) {
-    sea += spot(place, SEA[index].xy, SEA[index].z);
+    sea += spot(place, SEA[index].xy, 1.1 * SEA[index].z);
   }
-  float rough = mottle(7.0 * place) * smoothstep(8.0, 40.0, radiusPx);
+  float rough = mottle(9.0 * place) * smoothstep(8.0, 40.0, radiusPx);
   float craters = spot(place, TYCHO, 0.1) + 2.0 * spot(place, COPERNICUS, 0.045);
-  return 0.95 - 0.27 * smoothstep(0.2, 0.65, sea + 0.13 * rough) + 0.025 * rough + 0.07 * craters;
+  return 0.95 - 0.25 * smoothstep(0.08, 0.75, sea + 0.1 * rough) + 0.014 * rough + 0.07 * craters;
 }
 
 void main() {
@@ -58,7 +49,7 @@ void main() {
   float within = withinDisc();
   if (within > 0.0) {
     vec3 normal = vec3(at, sqrt(max(0.0, 1.0 - dot(at, at))));
-    float lit = smoothstep(-0.02, 0.1, dot(normal, lighting));
+    float lit = smoothstep(-0.06, 0.08, dot(normal, lighting));
     float brightness = albedo(vec2(dot(at, vec2(north.y, -north.x)), dot(at, north)));
     // By day the sky shines in front of it; by night the earth lights its dark side.
     vec4 byDay = vec4(tint, 1.0) * brightness * brightness * 0.92;

@@ -22,8 +22,9 @@ void main() {
   colour = mix(vec3(0.72, 0.83, 1.0), vec3(1.0), smoothstep(-0.2, 0.5, warmth));
   colour = mix(colour, vec3(1.0, 0.78, 0.56), smoothstep(0.6, 1.7, warmth));
   // A screen lacks the range, so the bright ones grow instead.
-  colour *= 0.1 * smoothstep(0.0, 0.4, excess) + 0.13 * excess + 0.03 * excess * excess;
-  float corePx = max(0.7, pixelRatio * (0.52 + 0.016 * excess * excess));
+  colour *= 0.2 * smoothstep(0.0, 0.4, excess) + 0.22 * excess + 0.02 * excess * excess;
+  float size = 5.0 - light.x;
+  float corePx = max(0.7, pixelRatio * (0.5 + 0.033 * excess * max(0.0, size)));
   halo = 0.05 * smoothstep(3.0, 6.0, excess);
   gl_PointSize = corePx * (halo > 0.0 ? 14.0 : 5.0);
   core = corePx / gl_PointSize;

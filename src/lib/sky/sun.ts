@@ -1,1 +1,0 @@
-export { sunAt } from './bodies';
