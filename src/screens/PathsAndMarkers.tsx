@@ -32,11 +32,9 @@ export function PathsAndMarkers(): ReactElement {
   const noRows = query === '' ? 'empty' : 'noMatch';
   const why = state === 'failed' ? 'unreadable' : noRows;
 
-  // It scrolls with the rows, which leaves them room above a keyboard.
+  // The buttons make way for a search, which leaves its rows room above the keyboard.
   const header = (
     <View style={styles.header}>
-      <PathActions />
-      <ImportStatus />
       {(items.length > 0 || query !== '') && (
         <TextField
           testID="paths-search"
@@ -50,6 +48,8 @@ export function PathsAndMarkers(): ReactElement {
           autoCorrect={false}
         />
       )}
+      {query === '' && <PathActions />}
+      <ImportStatus />
     </View>
   );
 

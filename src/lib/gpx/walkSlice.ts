@@ -9,9 +9,12 @@ export interface XmlListener {
   close(): void;
 }
 
+/** Of tags and attributes, each with the character before it and its colon. */
+const PREFIXES = /(?:<|\s(?=[^\s<>=]+\s*=))(?!xml(?:ns)?:)[^\s<>:="'/]+:/g;
+
 /** Names are read without their namespace, so any prefix passes, declared or not. */
 function anyPrefixes(xml: string): Record<string, string> {
-  const found = new Set(xml.match(/[<\s](?!xml(?:ns)?:)[^\s<>:="'/]+:/g));
+  const found = new Set(xml.match(PREFIXES));
   return Object.fromEntries(
     Array.from(found, text => [text.slice(1, -1), `urn:${text.slice(1, -1)}`]),
   );

@@ -116,7 +116,7 @@ export class Labeller {
     this.user = user;
   }
 
-  /** Nearest first. */
+  /** Best first. */
   setPins(pins: PlacedPin[]): void {
     if (pins.length > 0 || this.pins.length > 0) {
       this.replan('travel');

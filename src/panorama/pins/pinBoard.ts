@@ -1,5 +1,10 @@
 import { separationM } from '../../lib/camera/eyePath';
-import { directionTo, distanceM, type GeoPoint } from '../../lib/geodesy/earth';
+import {
+  directionTo,
+  distanceM,
+  type GeoPoint,
+  type LatLon,
+} from '../../lib/geodesy/earth';
 import type { PlacedPin } from '../../lib/labels/subject';
 import type { Pin } from '../../lib/paths/markers';
 import { vantageOn } from '../../lib/paths/vantage';
@@ -26,6 +31,8 @@ export class PinBoard implements Feature {
   private pins: Pin[] = [];
   private placed: { pins: Pin[]; eye: GeoPoint; revision: number } | null =
     null;
+  /** The marker there comes first, however many stand nearer. */
+  private visited: LatLon | null = null;
   private reportDue = false;
   private reported = '[]';
 
@@ -42,6 +49,7 @@ export class PinBoard implements Feature {
         toApp({ type: 'pinTapped', id: pin.id });
       }
     } else if (message.type === 'findVantage') {
+      this.visited = message.spot;
       vantageOn(message.spot, spots => worker.call('heights', spots)).then(
         vantage => toApp({ type: 'vantage', vantage, serial: message.serial }),
       );
@@ -70,10 +78,12 @@ export class PinBoard implements Feature {
   private async place(pins: Pin[], eye: GeoPoint): Promise<void> {
     const { labels, traveller, redraw } = this.parts;
     this.busy = true;
+    const isVisited = ({ lat, lon }: Pin): number =>
+      Number(lat === this.visited?.lat && lon === this.visited.lon);
     const nearest = pins
       .map(pin => ({ pin, awayM: distanceM(eye, pin) }))
       .filter(({ awayM }) => awayM < REACH_M)
-      .sort((a, b) => a.awayM - b.awayM)
+      .sort((a, b) => isVisited(b.pin) - isVisited(a.pin) || a.awayM - b.awayM)
       .slice(0, MAX_PINS);
     const seen = await Promise.all(
       nearest.map(({ pin, awayM }) => this.ifInSight(pin, eye, awayM)),
