@@ -18,7 +18,7 @@ import { marginPx, type DrapedStrand } from './strokes';
 
 const TRAIL_PENS = GRADES.map((grade, layer): Pen => ({
   rgb: rgbOf(GRADE_COLOURS[grade]),
-  widthPt: grade === 'unknown' ? 2 : 2.8,
+  widthPt: grade === 'unknown' ? 1.7 : 2.6,
   rangeM: TRAIL_RANGE_M,
   layer,
 }));

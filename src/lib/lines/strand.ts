@@ -6,7 +6,7 @@ export interface Pen {
   rgb: number[];
   /** With its outline. */
   widthPt: number;
-  /** It is gone at this range, and fades from half of it. */
+  /** It is gone at this range, and fades from a quarter of it. */
   rangeM: number;
   /** Higher layers cover lower ones. */
   layer: number;

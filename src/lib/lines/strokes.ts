@@ -135,7 +135,7 @@ class Tracer {
       (Math.max(level, 0.02) * this.columnDeg) / this.rowDeg,
       (pen.widthPt * rowsPerPt) / 2,
       ...pen.rgb,
-      smoothstep(pen.rangeM, pen.rangeM / 2, rangeM),
+      smoothstep(pen.rangeM, pen.rangeM / 4, rangeM),
     );
     this.isDown = true;
   }

@@ -13,8 +13,8 @@ export interface Stretch {
 }
 
 /** Beyond these, a trail has faded too far to need its colour explained, or to carry a name. */
-const KEYED_WITHIN_M = 0.9 * TRAIL_RANGE_M;
-const NAMED_WITHIN_M = 0.7 * TRAIL_RANGE_M;
+const KEYED_WITHIN_M = 0.85 * TRAIL_RANGE_M;
+const NAMED_WITHIN_M = 0.6 * TRAIL_RANGE_M;
 /** A sightline is marched for about every so many degrees of trail. */
 const TEST_STEP_DEG = 0.4;
 const TEST_STEP_SLOPE = 0.007;

@@ -66,7 +66,10 @@ export class TrailLayer implements Feature {
       signage?.stretches.length &&
       separationM(signage.eye, frame.eye) < SAME_SPOT_M
     ) {
-      const taken = parts.labels.onScreen().map(({ box }) => box);
+      const { labels } = parts;
+      const taken = [...labels.onScreen(), ...labels.pinsOnScreen()].map(
+        ({ box }) => box,
+      );
       this.painter ??= new SignPainter(parts.gl);
       this.painter.draw(signage, frame, this.fontScale, taken);
     }
