@@ -24,6 +24,7 @@ export function TimePicker({
   colours,
   testID,
 }: TimePickerProps): ReactElement {
+  const colorScheme = dark ? 'dark' : 'light';
   return (
     <input
       type="datetime-local"
@@ -38,7 +39,7 @@ export function TimePicker({
         ...FIELD,
         border: `1.5px solid ${colours.border}`,
         color: colours.text,
-        colorScheme: dark ? 'dark' : 'light',
+        colorScheme,
       }}
     />
   );

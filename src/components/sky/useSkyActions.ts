@@ -8,7 +8,7 @@ import { useToast } from '../../context/ToastContext';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { mapsLink } from '../../lib/mapsLink';
 import { useAppNavigation } from '../../navigation/routes';
-import type { BarAction } from '../panorama/barActions';
+import type { BarAction } from '../../components/panorama/barActions';
 
 export function useSkyActions(): Record<
   'setTime' | 'openInMaps' | 'settings',
