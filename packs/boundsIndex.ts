@@ -1,7 +1,13 @@
 import Flatbush from 'flatbush';
 import { EARTH_RADIUS_M, RAD_PER_DEG } from '../src/lib/geodesy/earth';
 import type { LatLon } from '../src/lib/geodesy/earth';
-import { MAX_LAT, type Bounds } from '../src/lib/geodesy/mercator';
+import {
+  MAX_LAT,
+  tileAt,
+  wrapTileX,
+  type Bounds,
+  type TileId,
+} from '../src/lib/geodesy/mercator';
 
 export const M_PER_DEG = EARTH_RADIUS_M * RAD_PER_DEG;
 
@@ -35,6 +41,45 @@ export function boundsAround({ lat, lon }: LatLon, radiusM: number): Bounds {
   );
 }
 
+export function centreOf({ minLat, maxLat, minLon, maxLon }: Bounds): LatLon {
+  return { lat: (minLat + maxLat) / 2, lon: (minLon + maxLon) / 2 };
+}
+
+export function encloses(outer: Bounds, inner: Bounds): boolean {
+  return (
+    inner.minLat >= outer.minLat &&
+    inner.maxLat <= outer.maxLat &&
+    TURNS_DEG.some(
+      turn =>
+        inner.minLon + turn >= outer.minLon &&
+        inner.maxLon + turn <= outer.maxLon,
+    )
+  );
+}
+
+export function tilesMeeting(bounds: Bounds, z: number): TileId[] {
+  const columnOf = (lon: number): number =>
+    Math.floor(((lon + 180) / 360) * 2 ** z);
+  const west = columnOf(bounds.minLon);
+  const east = Math.min(columnOf(bounds.maxLon), west + 2 ** z - 1);
+  const south = tileAt({ lat: bounds.minLat, lon: 0 }, z).y;
+  const tiles: TileId[] = [];
+  for (let y = tileAt({ lat: bounds.maxLat, lon: 0 }, z).y; y <= south; y++) {
+    for (let x = west; x <= east; x++) tiles.push({ z, x: wrapTileX(x, z), y });
+  }
+  return tiles;
+}
+
+const REGION_ZOOM = 9;
+
+/** Region by region, so that each elevation source is loaded about once. */
+export function inRegionOrder<T>(items: T[], at: (item: T) => LatLon): T[] {
+  return items
+    .map(item => ({ item, tile: tileAt(at(item), REGION_ZOOM) }))
+    .sort((a, b) => a.tile.y - b.tile.y || a.tile.x - b.tile.x)
+    .map(({ item }) => item);
+}
+
 /** Finds the items whose bounds meet a box, across the 180° meridian too. */
 export class BoundsIndex<T> {
   private readonly items: T[];
@@ -56,12 +101,21 @@ export class BoundsIndex<T> {
   }
 
   /** In the order in which the items were given. */
-  within({ minLon, minLat, maxLon, maxLat }: Bounds): T[] {
-    const isNear180 = Math.max(-minLon, maxLon) >= 180 - this.overhangDeg;
-    const found = (isNear180 ? TURNS_DEG : [0]).flatMap(
-      turn =>
-        this.tree?.search(minLon + turn, minLat, maxLon + turn, maxLat) ?? [],
-    );
-    return [...new Set(found)].sort((a, b) => a - b).map(i => this.items[i]);
+  within(box: Bounds): T[] {
+    return this.withinAny([box]);
+  }
+
+  withinAny(boxes: Bounds[]): T[] {
+    if (!this.tree) return [];
+    const found = new Set<number>();
+    for (const { minLon, minLat, maxLon, maxLat } of boxes) {
+      const isNear180 = Math.max(-minLon, maxLon) >= 180 - this.overhangDeg;
+      for (const turn of isNear180 ? TURNS_DEG : [0]) {
+        this.tree
+          .search(minLon + turn, minLat, maxLon + turn, maxLat)
+          .forEach(i => found.add(i));
+      }
+    }
+    return [...found].sort((a, b) => a - b).map(i => this.items[i]);
   }
 }

@@ -1,10 +1,4 @@
-import {
-  closeSync,
-  existsSync,
-  openSync,
-  readFileSync,
-  readSync,
-} from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import * as v from 'valibot';
 import type { AreaId } from '../src/lib/pack/area';
@@ -15,6 +9,7 @@ import {
   type ChunkEntry,
   type Manifest,
 } from '../src/lib/pack/manifest';
+import { readRange } from './files';
 
 export interface AreaReader {
   manifest: Manifest;
@@ -23,14 +18,8 @@ export interface AreaReader {
 }
 
 function readChunk(packDir: string, entry: ChunkEntry): Uint8Array {
-  const bytes = new Uint8Array(entry.length);
-  const descriptor = openSync(path.join(packDir, entry.file), 'r');
-  try {
-    readSync(descriptor, bytes, 0, entry.length, entry.offset);
-  } finally {
-    closeSync(descriptor);
-  }
-  return bytes;
+  const file = path.join(packDir, entry.file);
+  return new Uint8Array(readRange(file, entry.offset, entry.length));
 }
 
 /** Reads, straight from a pack folder, just what a phone has after downloading an area. */

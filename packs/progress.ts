@@ -1,7 +1,18 @@
-import type { Progress } from './build';
+export interface Progress {
+  step: string;
+  done: number;
+  total: number;
+}
+
+export type Report = (progress: Progress) => void;
+
+/** A step of unknown length. */
+export function during(step: string): Progress {
+  return { step, done: 0, total: 1 };
+}
 
 /** Prints to standard error: one line kept current on a terminal, a line each quarter in a log. */
-export function progressPrinter(): (progress: Progress) => void {
+export function progressPrinter(): Report {
   const { isTTY } = process.stderr;
   const stride = isTTY ? 1 : 25;
   let last = { step: '', line: '' };

@@ -1,7 +1,7 @@
-import { tileAt } from '../src/lib/geodesy/mercator';
-import { COARSEST_ZOOM } from '../src/lib/pack/coverage';
+import { tileAt, type TileId } from '../src/lib/geodesy/mercator';
 import type { Place } from '../src/lib/place';
-import { boundsAround } from './boundsIndex';
+import { aroundBlock, LANDMARK_MARGIN_M, RIVAL_MARGIN_M } from './blocks/block';
+import { boundsAround, encloses, inRegionOrder } from './boundsIndex';
 import type { Mosaic } from './elevation/mosaic';
 import type { SourcePlace } from './features';
 import { Lattice } from './lattice';
@@ -17,22 +17,28 @@ export interface SettledPlaces {
   lifts: Lift[];
 }
 
-/** Region by region, so that each elevation source is loaded about once. */
-function inRegionOrder(places: Place[]): Place[] {
-  return places
-    .map(place => ({ place, tile: tileAt(place, COARSEST_ZOOM) }))
-    .sort((a, b) => a.tile.y - b.tile.y || a.tile.x - b.tile.x)
-    .map(({ place }) => place);
-}
-
-/** Checks places against the terrain, fills in their heights, and plans and ranks the summits. */
+/**
+ * Checks a block's places against the terrain, fills in their heights, and plans and ranks the
+ * summits. Of the places around the block, only the lifts that reach into it are returned.
+ */
 export async function settlePlaces(
   sourcePlaces: SourcePlace[],
   mosaic: Mosaic,
-  onProgress: (done: number, total: number) => void,
+  block: TileId,
 ): Promise<SettledPlaces> {
+  const [rivalZone, liftZone] = [RIVAL_MARGIN_M, LANDMARK_MARGIN_M].map(
+    marginM => aroundBlock(block, marginM),
+  );
+  function isOwn(place: Place): boolean {
+    const { x, y } = tileAt(place, block.z);
+    return x === block.x && y === block.y;
+  }
+  const matters = (place: Place): boolean =>
+    isOwn(place) ||
+    (place.kind === 'peak' && encloses(rivalZone, boundsAround(place, 0)));
+
   const doubted = new Set<Place>();
-  const all = sourcePlaces.map(({ rough, ...place }) => {
+  const all = sourcePlaces.filter(matters).map(({ rough, ...place }) => {
     if (rough) doubted.add(place);
     return place;
   });
@@ -42,11 +48,11 @@ export async function settlePlaces(
         !doubted.has(place) &&
         mosaic.layersWithin(boundsAround(place, 0)).length > 0,
     ),
+    place => place,
   );
   const labelled: Place[] = [];
   const lifts: Lift[] = [];
-  for (const [done, place] of onTerrain.entries()) {
-    onProgress(done, onTerrain.length);
+  for (const place of onTerrain) {
     const [{ finestZoom }] = mosaic.layersWithin(boundsAround(place, 0));
     const ground = await mosaic.sample(Lattice.around(place, finestZoom, 0));
     if (ground.roughShare[0] >= 0.5) continue;
@@ -66,15 +72,17 @@ export async function settlePlaces(
       place.lat = summit.lat;
       place.lon = summit.lon;
       place.elevationM = summit.eleM;
-      lifts.push(await planLift(summit, mosaic, detail));
+      if (encloses(liftZone, boundsAround(summit, 0))) {
+        lifts.push(await planLift(summit, mosaic, detail));
+      }
     }
     place.elevationM ??= Math.round(ground.heightsM[0]);
     labelled.push(place);
   }
   const peaks = all.filter(place => place.kind === 'peak');
   rankPeaks(
-    peaks,
+    peaks.filter(isOwn),
     peaks.filter(peak => !doubted.has(peak)),
   );
-  return { all, labelled, lifts };
+  return { all: all.filter(isOwn), labelled: labelled.filter(isOwn), lifts };
 }

@@ -7,7 +7,7 @@ import {
 } from '../src/lib/pack/chunkKey';
 import { COVER_IS_ROUGH } from '../src/lib/pack/heightTile';
 import { Mosaic } from './elevation/mosaic';
-import { sha256, writeUnder } from './output/bundles';
+import { replaceFile, sha256 } from './files';
 import { packHeights } from './output/packHeights';
 import { PROJECT_ROOT } from './sources';
 import { TileMaker } from './tileMaker';
@@ -32,10 +32,12 @@ export async function writeWorldRelief(): Promise<void> {
       catalogue[key] = sha256(bytes).slice(0, 8);
     }
   }
-  await writeUnder(GENERATED_DIR, 'worldRelief.json', JSON.stringify(chunks));
-  await writeUnder(
-    GENERATED_DIR,
-    'worldReliefIndex.json',
+  replaceFile(
+    path.join(GENERATED_DIR, 'worldRelief.json'),
+    JSON.stringify(chunks),
+  );
+  replaceFile(
+    path.join(GENERATED_DIR, 'worldReliefIndex.json'),
     JSON.stringify(catalogue),
   );
 }

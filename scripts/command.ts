@@ -1,12 +1,10 @@
-import path from 'node:path';
 import { Option } from 'commander';
+import { asTyped } from '../packs/sources';
 
 export const sourcesOption = new Option(
   '--sources <dir>',
   'a folder with elevation/, features/ and names/ (default: $MOUNTAIN_SOURCES, ../shared/data/sources, or the embedded sample)',
-)
-  // npm runs scripts in the project's root, not where the path was typed.
-  .argParser(dir => path.resolve(process.env.INIT_CWD ?? '.', dir));
+).argParser(asTyped);
 
 /** Runs a command's body, and reports a failure as a message rather than a stack. */
 export function runCommand(main: () => Promise<void>): void {

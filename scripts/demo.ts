@@ -1,11 +1,21 @@
 import { rmSync } from 'node:fs';
 import { InvalidArgumentError, program } from 'commander';
+import { ensureOpenDataPacks, type ElevationService } from '../packs/openData';
+import { openDataSettings } from '../packs/openData/settings';
+import { areasAround, aroundOption, elevationOption } from '../packs/options';
+import { progressPrinter } from '../packs/progress';
 import { resolveSources } from '../packs/sources';
+import type { LatLon } from '../src/lib/geodesy/earth';
+import { areaIdAt } from '../src/lib/pack/area';
 import { runCommand, sourcesOption } from './command';
 import { ensureGeneratedCode } from './generatedCode';
-import { ensureMapData } from './mapData';
+import { ensureMapData, mapDataOf, type MapData } from './mapData';
 import { buildWebApp } from './web/buildWebApp';
-import { chooseOpeningView } from './web/openingView';
+import {
+  chooseOpeningView,
+  chooseViewFrom,
+  type OpeningView,
+} from './web/openingView';
 import { serveApp } from './web/serveApp';
 import { viewPath } from './web/viewLink';
 
@@ -31,17 +41,53 @@ const options = program
   )
   .option('--no-open', 'print the address without opening a browser')
   .addOption(sourcesOption)
+  .addOption(aroundOption)
+  .addOption(elevationOption)
   .parse()
-  .opts<{ port?: number; open: boolean; sources?: string }>();
+  .opts<{
+    port?: number;
+    open: boolean;
+    sources?: string;
+    around?: LatLon;
+    elevation?: ElevationService;
+  }>();
+
+interface Scene {
+  data: MapData;
+  view: OpeningView;
+}
+
+async function sceneFromFolder(): Promise<Scene> {
+  if (options.elevation) throw new Error('--elevation needs --around');
+  const { dir, isSample } = resolveSources(options.sources);
+  console.error(`Sources: ${isSample ? 'the embedded sample' : dir}`);
+  const data = await ensureMapData(dir);
+  return { data, view: await chooseOpeningView(data) };
+}
+
+async function sceneAround(position: LatLon): Promise<Scene> {
+  const settings = openDataSettings();
+  console.error(`Sources: open data, cached in ${settings.cacheDir}`);
+  const packs = await ensureOpenDataPacks(areasAround(position), settings, {
+    elevation: options.elevation,
+    onProgress: progressPrinter(),
+  });
+  if (!packs.areas.includes(areaIdAt(position))) {
+    throw new Error(
+      `The area of ${position.lat}, ${position.lon} has no land.`,
+    );
+  }
+  return {
+    data: await mapDataOf(packs),
+    view: await chooseViewFrom(position, packs.packDir),
+  };
+}
 
 runCommand(async () => {
-  const sources = resolveSources(options.sources);
-  console.error(
-    `Sources: ${sources.isSample ? 'the embedded sample' : sources.dir}`,
-  );
+  const { data, view } = await (options.around
+    ? sceneAround(options.around)
+    : sceneFromFolder());
   await ensureGeneratedCode();
-  const data = await ensureMapData(sources.dir);
-  const view = await chooseOpeningView(data);
 
   const webDir = await buildWebApp();
   process.on('exit', () => rmSync(webDir, { recursive: true, force: true }));

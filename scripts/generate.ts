@@ -1,6 +1,6 @@
-import { cp, rm, symlink } from 'node:fs/promises';
+import { rm, symlink } from 'node:fs/promises';
 import { program } from 'commander';
-import { nameIndexIdFile } from '../packs/nameIndex';
+import { copyNameIndex, isWorldIndex } from '../packs/nameIndex';
 import { resolveSources } from '../packs/sources';
 import { runCommand, sourcesOption } from './command';
 import { ensureGeneratedCode } from './generatedCode';
@@ -23,8 +23,10 @@ runCommand(async () => {
   const { nameIndexFile, packDir } = await ensureMapData(
     resolveSources(options.sources).dir,
   );
-  await cp(nameIndexFile, PHONE_NAME_INDEX, { preserveTimestamps: true });
-  await cp(nameIndexIdFile(nameIndexFile), nameIndexIdFile(PHONE_NAME_INDEX));
+  // The release's index takes long to make, and serves development too.
+  if (!isWorldIndex(PHONE_NAME_INDEX)) {
+    copyNameIndex(nameIndexFile, PHONE_NAME_INDEX);
+  }
   await rm(PHONE_PACKS, { force: true });
   await symlink(packDir, PHONE_PACKS, 'junction');
 });

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { ensurePacks } from '../packs/build';
+import { ensurePacks, type Packs } from '../packs/build';
 import { ensureNameIndex } from '../packs/nameIndex';
 import { progressPrinter } from '../packs/progress';
 import type { AreaId } from '../src/lib/pack/area';
@@ -13,14 +13,22 @@ export interface MapData {
   areas: AreaId[];
 }
 
-export async function ensureMapData(sourcesDir: string): Promise<MapData> {
-  const { packDir, placesFile, areas } = await ensurePacks(sourcesDir, {
-    onProgress: progressPrinter(),
-  });
+/** Adds the name index of the packs' places. */
+export async function mapDataOf({
+  packDir,
+  placesFile,
+  areas,
+}: Packs): Promise<MapData> {
   const nameIndexFile = fromRoot(
     'build/names',
     `${path.basename(packDir)}.sqlite`,
   );
   await ensureNameIndex(placesFile, nameIndexFile);
   return { packDir, placesFile, nameIndexFile, areas };
+}
+
+export async function ensureMapData(sourcesDir: string): Promise<MapData> {
+  return mapDataOf(
+    await ensurePacks(sourcesDir, { onProgress: progressPrinter() }),
+  );
 }

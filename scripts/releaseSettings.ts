@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { isWorldIndex } from '../packs/nameIndex';
 
 function httpsUrl(message: string): v.GenericSchema<string> {
   return v.pipe(
@@ -30,4 +31,12 @@ export function releaseProblems(settings: unknown): string[] {
     v.safeParse(releaseSchema, settings).issues?.map(issue => issue.message) ??
     []
   );
+}
+
+export function nameIndexProblems(indexFile: string): string[] {
+  return isWorldIndex(indexFile)
+    ? []
+    : [
+        'The name index is a sample, out of date or missing. Run "npm run names" to build the worldwide one.',
+      ];
 }

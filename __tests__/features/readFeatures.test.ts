@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { zipSync } from 'fflate';
-import { readFeatures } from '../../packs/features';
+import { readFeatures } from './readAll';
 import { geoJson, geoNamesRow, osmPbf, point } from './sourceFiles';
 
 const root = mkdtempSync(path.join(tmpdir(), 'features-'));
@@ -15,7 +15,7 @@ function read(files: Record<string, string | Uint8Array>) {
   Object.entries(files).forEach(([name, content]) =>
     writeFileSync(path.join(dir, 'features', name), content),
   );
-  return readFeatures(dir, { worldTowns: false });
+  return readFeatures(dir);
 }
 
 const peak = (name: string, ele: string | number, more = {}) => ({

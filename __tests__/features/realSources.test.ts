@@ -1,16 +1,13 @@
-import { readFeatures, type SourceContent } from '../../packs/features';
-import { readOsmPbf } from '../../packs/features/osmPbf';
 import { describeWithShared, sharedPath } from '../support/shared';
+import { osmFeatures, readFeatures } from './readAll';
 
 describeWithShared('real sources', () => {
-  let content: SourceContent;
+  let content: Awaited<ReturnType<typeof readFeatures>>;
   const named = (name: string) =>
     content.places.filter(place => place.name === name);
 
   beforeAll(async () => {
-    content = await readFeatures(sharedPath('data/sources'), {
-      worldTowns: false,
-    });
+    content = await readFeatures(sharedPath('data/sources'));
   });
 
   test('the Matterhorn of three sources is one place', () => {
@@ -28,7 +25,7 @@ describeWithShared('real sources', () => {
   test('no named OpenStreetMap summit is lost or moved, and ids are unique', async () => {
     const byId = new Map(content.places.map(place => [place.id, place]));
     expect(byId.size).toBe(content.places.length);
-    const summits = await readOsmPbf(
+    const summits = await osmFeatures(
       sharedPath('data/sources/features/summits-europe-washington.osm.pbf'),
       tags => 'name' in tags,
     );

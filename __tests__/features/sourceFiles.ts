@@ -23,13 +23,13 @@ export function geoNamesRow(
   lon: number,
   lat: number,
   code: string,
-  { alt = '', ele = '', people = 0 } = {},
+  { alt = '', ele = '', people = 0, country = 'CH', modelled = -9999 } = {},
 ) {
   const admin = Array(5).fill('');
-  return `${[id, name, name, alt, lat, lon, 'T', code, 'CH', ...admin, people, ele, -9999, 'Europe/Zurich', '2020-01-01'].join('\t')}\n`;
+  return `${[id, name, name, alt, lat, lon, 'T', code, country, ...admin, people, ele, modelled, 'Europe/Zurich', '2020-01-01'].join('\t')}\n`;
 }
 
-const varint = (n: number): number[] =>
+export const varint = (n: number): number[] =>
   n < 128 ? [n] : [128 + (n % 128), ...varint(Math.floor(n / 128))];
 const zigzag = (n: number) => (n < 0 ? -2 * n - 1 : 2 * n);
 const deltas = (ids: number[]) =>

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
-import { readOsmPbf } from '../../packs/features/osmPbf';
+import { osmFeatures } from '../features/readAll';
 import { placeOf } from '../../packs/features/osmTags';
 import {
   bearingDeg,
@@ -126,7 +126,7 @@ test('the horizon is the highest that the sea appears', () => {
 
 describeWithShared('reference sightlines', () => {
   test('have the same distances and bearings', async () => {
-    const features = await readOsmPbf(
+    const features = await osmFeatures(
       sharedPath('data/sources/features/summits-europe-washington.osm.pbf'),
       () => true,
     );

@@ -12,10 +12,10 @@ import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import { ensurePacks, type Packs } from '../../packs/build';
 import { Lattice } from '../../packs/lattice';
-import { sha256 } from '../../packs/output/bundles';
+import { sha256 } from '../../packs/files';
 import { openArea } from '../../packs/packReader';
 import { packHandler } from '../../packs/server';
-import { listFiles, resolveSources, SAMPLE_SOURCES } from '../../packs/sources';
+import { resolveSources, SAMPLE_SOURCES } from '../../packs/sources';
 import { tileAt } from '../../src/lib/geodesy/mercator';
 import { areaIdAt } from '../../src/lib/pack/area';
 import { chunkKey, NAMES_ZOOM } from '../../src/lib/pack/chunkKey';
@@ -23,6 +23,7 @@ import { decodeHeightTile } from '../../src/lib/pack/heightCodec';
 import { manifestPath } from '../../src/lib/pack/manifest';
 import { decodePlaces } from '../../src/lib/pack/placesCodec';
 import { folderWith } from './madeUpSources';
+import { contentOf } from './standIns';
 
 const FLAG_POLE = { lat: 36.19813, lon: -84.23076 };
 const AREA = areaIdAt(FLAG_POLE);
@@ -43,12 +44,6 @@ function copyOfSample() {
   cpSync(SAMPLE_SOURCES, dir, { recursive: true });
   return dir;
 }
-
-const contentOf = (dir: string) =>
-  listFiles(dir).map(file => [
-    file,
-    sha256(readFileSync(path.join(dir, file))),
-  ]);
 
 let sample: Packs;
 beforeAll(async () => {
@@ -93,7 +88,6 @@ describe('building again', () => {
   it('builds once for two callers, after a builder that died, and to the same bytes', async () => {
     const outDir = folderWith({
       '.lock': String(spawnSync(process.execPath, ['-v']).pid),
-      '.staging/chunks/half.bin': 'x',
     });
     const both = await Promise.all(
       [1, 2].map(() => ensure(SAMPLE_SOURCES, outDir)),
@@ -115,6 +109,7 @@ describe('building again', () => {
     expect(contentOf(outDir)).toEqual(before);
     expect(readdirSync(outDir).filter(name => name[0] === '.')).toEqual([
       '.build.json',
+      '.work',
     ]);
     rmSync(bad);
     expect((await ensure(sources, outDir)).built).toBe(false);
@@ -133,7 +128,7 @@ describe('building again', () => {
 
   it('says what is missing', async () => {
     await expect(ensure(folderWith(), folderWith())).rejects.toThrow(
-      'holds no .hgt or GeoTIFF',
+      'holds no .hgt, GeoTIFF or PMTiles',
     );
     expect(() => resolveSources(path.join(folderWith(), 'typo'))).toThrow(
       'typo does not exist',

@@ -179,7 +179,7 @@ describe('seams', () => {
     const { lifts } = await settlePlaces(
       [peak('a', summit, 3090)],
       mosaic,
-      () => {},
+      tileAt(summit, 7),
     );
     expect(lifts).toHaveLength(1);
     const maker = new TileMaker(mosaic, {

@@ -3,9 +3,11 @@ import type { SourcePlace } from '../../packs/features';
 import { settlePlaces } from '../../packs/settlePlaces';
 import { TileMaker } from '../../packs/tileMaker';
 import { distanceM, type LatLon } from '../../src/lib/geodesy/earth';
+import { tileAt } from '../../src/lib/geodesy/mercator';
 import { ARC_3, nodeNear, offset, peak, sourceAround } from './madeUpSources';
 
 const TOP = { lat: 46.5, lon: 7.5 };
+const BLOCK = tileAt(TOP, 7);
 
 /** A blunt 3,000 m mountain on a plain, with its ridge running east and west. */
 function mountainM({ lat, lon }: LatLon) {
@@ -20,7 +22,7 @@ beforeAll(async () => {
 });
 
 async function settle(...places: SourcePlace[]) {
-  const settled = await settlePlaces(places, mosaic, () => {});
+  const settled = await settlePlaces(places, mosaic, BLOCK);
   const maker = new TileMaker(mosaic, {
     lifts: settled.lifts,
     lakes: [],
@@ -109,7 +111,7 @@ it('believes a summit whose whole top is a void in the data', async () => {
   const { labelled } = await settlePlaces(
     [peak('a', TOP, 3080)],
     topless,
-    () => {},
+    BLOCK,
   );
   expect(labelled).toMatchObject([{ ...TOP, elevationM: 3080 }]);
 });

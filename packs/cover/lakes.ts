@@ -2,6 +2,7 @@ import { distanceM } from '../../src/lib/geodesy/earth';
 import type { Bounds } from '../../src/lib/geodesy/mercator';
 import { lerp, smoothstep } from '../../src/lib/maths';
 import { cellSizeM } from '../../src/lib/pack/heightTile';
+import { boundsAround, centreOf, widened } from '../boundsIndex';
 import type { Ground, Mosaic } from '../elevation/mosaic';
 import { Lattice } from '../lattice';
 import { forPatchNodes, type Patch } from '../patch';
@@ -29,14 +30,26 @@ const DEAD_LEVEL_M = 0.1;
 /** A patch's value for open water. */
 const OPEN_WATER = 100;
 
+function surveyRadiusM(bounds: Bounds, slackM: number): number {
+  const corner = { lat: bounds.minLat, lon: bounds.minLon };
+  return distanceM(centreOf(bounds), corner) + slackM;
+}
+
+/** The ground that decides a lake's level and shore. */
+export function lakeReach(outline: Outline): Bounds {
+  const { bounds } = outline;
+  return typicalEdgeM(outline) <= PRECISE_EDGE_M
+    ? widened(bounds, ROUGH_SLACK_M)
+    : boundsAround(centreOf(bounds), surveyRadiusM(bounds, 2 * ROUGH_SLACK_M));
+}
+
 function surveyLattice(
   bounds: Bounds,
   finestZoom: number,
   slackM: number,
 ): Lattice {
-  const { minLat, maxLat, minLon, maxLon } = bounds;
-  const centre = { lat: (minLat + maxLat) / 2, lon: (minLon + maxLon) / 2 };
-  const radiusM = distanceM(centre, { lat: minLat, lon: minLon }) + slackM;
+  const centre = centreOf(bounds);
+  const radiusM = surveyRadiusM(bounds, slackM);
   const reachAt = (z: number): number =>
     Math.ceil(radiusM / cellSizeM(z, centre.lat));
   let z = finestZoom;

@@ -12,7 +12,7 @@ export interface Outline {
   bounds: Bounds;
 }
 
-export function outlineOf(rings: Ring[]): Outline {
+function boundsOf(rings: Ring[]): Bounds {
   const bounds = { minLat: 90, maxLat: -90, minLon: 360, maxLon: -360 };
   for (const [lon, lat] of rings.flat()) {
     bounds.minLat = Math.min(bounds.minLat, lat);
@@ -20,7 +20,19 @@ export function outlineOf(rings: Ring[]): Outline {
     bounds.minLon = Math.min(bounds.minLon, lon);
     bounds.maxLon = Math.max(bounds.maxLon, lon);
   }
-  return { rings, bounds };
+  return bounds;
+}
+
+/** The parts of an outline that is split along the 180° meridian are put side by side. */
+export function outlineOf(parts: Ring[]): Outline {
+  const bounds = boundsOf(parts);
+  if (bounds.maxLon - bounds.minLon <= 180) return { rings: parts, bounds };
+  const rings = parts.map(ring =>
+    ring.every(([lon]) => lon < 0)
+      ? ring.map(([lon, lat]) => [lon + 360, lat])
+      : ring,
+  );
+  return { rings, bounds: boundsOf(rings) };
 }
 
 /** The median length of an outline's edges, which tells how finely it was drawn. */

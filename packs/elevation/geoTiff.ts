@@ -1,6 +1,8 @@
 import { fromFile, type GeoTIFFImage } from 'geotiff';
 import { stat } from 'node:fs/promises';
+import path from 'node:path';
 import { M_PER_FOOT } from '../features/elevationTag';
+import { COPERNICUS_CREDITS } from './credits';
 import type { ElevationSource, Grid } from './grid';
 
 /** A larger image is read in blocks of this many samples a side. */
@@ -103,9 +105,11 @@ export function openGeoTiff(file: string): Promise<ElevationSource[]> {
   return withImage(file, async image => {
     const whole = imageGrid(image);
     await checkComplete(file, image);
+    const isCopernicus = /^Copernicus_DSM_(COG_)?10_/.test(path.basename(file));
     return blocksAlong(whole.rows).flatMap(([top, bottom]) =>
       blocksAlong(whole.columns).map(([left, right]) => ({
         file,
+        credits: isCopernicus ? COPERNICUS_CREDITS : [],
         grid: {
           ...whole,
           columns: right - left,

@@ -23,6 +23,8 @@ export interface Grid {
 export interface ElevationSource {
   file: string;
   grid: Grid;
+  /** Whom to credit, where that is known. */
+  credits?: string[];
   /** Metres, row by row; NaN in voids. */
   read(): Promise<Float32Array>;
 }

@@ -2,6 +2,7 @@ import path from 'node:path';
 import type { Bounds } from '../../src/lib/geodesy/mercator';
 import { BoundsIndex } from '../boundsIndex';
 import type { Lattice } from '../lattice';
+import { remembered } from '../remembered';
 import { openElevation } from './catalogue';
 import {
   finestZoomOf,
@@ -11,13 +12,13 @@ import {
   gridRowAt,
   type ElevationSource,
 } from './grid';
-import { Raster, tapsAt, type Taps } from './raster';
+import { tapsAt, type Raster, type Taps } from './raster';
+import { RasterCache } from './rasterCache';
 import { fadeOf, type Fade, type Footprint } from './seams';
 
 const RELIEF_DIR = path.join(__dirname, '..', 'relief');
 
-/** Samples kept in memory, at 4 to 6 bytes each. */
-const CACHED_SAMPLES = 110e6;
+const openRelief = remembered(openElevation);
 
 /** A sample speaks for half a cell around it; a little more closes hairline gaps. */
 const REACH_CELLS = 0.51;
@@ -82,35 +83,52 @@ function crossingOf(lattice: Lattice, { bounds, source }: Layer): Crossing {
   return crossing;
 }
 
-function isFilled(unfilled: Float32Array): boolean {
-  return unfilled.every(share => share === 0);
-}
-
-/** Gives a source its share of what is still unfilled at each node. */
+/** Gives a source its share of what is still unfilled at each node. Returns how many it completes. */
 function blendIn(
   raster: Raster,
   fade: Fade | undefined,
   { size, columns, rows }: Crossing,
   ground: Ground,
   unfilled: Float32Array,
-): void {
+): number {
   const { heightsM, seaShare } = ground;
+  let completed = 0;
+  const acrosses = columns.map(({ taps }) => taps);
+  const lons = columns.map(({ degrees }) => degrees);
+  const [minLon, maxLon] = [Math.min(...lons), Math.max(...lons)];
+  const rowM = new Float64Array(columns.length);
+  const { isPlain } = raster;
   for (const row of rows) {
-    for (let i = 0; i < columns.length; i++) {
+    const start = row.index * size;
+    let i = 0;
+    while (i < columns.length && unfilled[start + columns[i].index] === 0) i++;
+    if (i === columns.length) continue;
+    raster.heightsAlong(acrosses, row.taps, rowM);
+    const lat = row.degrees;
+    const isWhole = fade?.isWholeIn({
+      minLat: lat,
+      maxLat: lat,
+      minLon,
+      maxLon,
+    });
+    for (; i < columns.length; i++) {
       const { index, degrees, taps } = columns[i];
-      const node = row.index * size + index;
-      if (unfilled[node] === 0) continue;
-      const depth = raster.voidDepthCells(taps, row.taps);
-      const share =
-        unfilled[node] * (fade ? fade(row.degrees, degrees, depth) : 1);
+      const node = start + index;
+      let share = unfilled[node];
+      if (share === 0) continue;
+      const depth = isPlain ? 0 : raster.voidDepthCells(taps, row.taps);
+      if (fade && (depth > 0 || !isWhole))
+        share *= fade.at(lat, degrees, depth);
       if (depth > 0 && share > 0) {
         ground.voidDepthM = Math.max(ground.voidDepthM, depth * raster.cellM);
       }
-      heightsM[node] += share * raster.heightM(taps, row.taps);
-      seaShare[node] += share * raster.seaShare(taps, row.taps);
+      heightsM[node] += share * rowM[i];
+      if (!isPlain) seaShare[node] += share * raster.seaShare(taps, row.taps);
       unfilled[node] -= share;
+      if (unfilled[node] === 0) completed++;
     }
   }
+  return completed;
 }
 
 /** All elevation sources as one surface: the finest wins, and the world relief lies under all. */
@@ -120,11 +138,12 @@ export class Mosaic {
   private readonly index: BoundsIndex<Layer>;
   private readonly relief: BoundsIndex<Layer>;
   private readonly fades = new Map<Layer, Fade>();
-  /** Least recently used first. */
-  private readonly rasters = new Map<Layer, Raster>();
-  private cachedSamples = 0;
 
-  private constructor(sources: ElevationSource[], relief: ElevationSource[]) {
+  private constructor(
+    sources: ElevationSource[],
+    relief: ElevationSource[],
+    private readonly rasters: RasterCache,
+  ) {
     this.layers = sources
       .map(toLayer)
       .sort((a, b) => Math.round(a.cellM) - Math.round(b.cellM));
@@ -135,8 +154,11 @@ export class Mosaic {
     }
   }
 
-  static async over(sources: ElevationSource[]): Promise<Mosaic> {
-    return new Mosaic(sources, await openElevation(RELIEF_DIR));
+  static async over(
+    sources: ElevationSource[],
+    rasters: RasterCache = new RasterCache(),
+  ): Promise<Mosaic> {
+    return new Mosaic(sources, await openRelief(RELIEF_DIR), rasters);
   }
 
   /** Finest first, without the world relief. */
@@ -154,34 +176,24 @@ export class Mosaic {
       voidDepthM: 0,
     };
     const unfilled = new Float32Array(nodes).fill(1);
+    let remaining = nodes;
     for (const index of [this.index, this.relief]) {
-      ground.roughShare.set(unfilled);
+      if (remaining === 0) break;
+      if (index === this.relief) ground.roughShare.set(unfilled);
       for (const layer of index.within(lattice.bounds)) {
-        if (isFilled(unfilled)) break;
-        const raster = await this.rasterOf(layer);
+        if (remaining === 0) break;
+        const raster = await this.rasters.of(layer.source);
         const crossing = crossingOf(lattice, layer);
-        blendIn(raster, this.fades.get(layer), crossing, ground, unfilled);
+        remaining -= blendIn(
+          raster,
+          this.fades.get(layer),
+          crossing,
+          ground,
+          unfilled,
+        );
         if (index === this.index) ground.coarsestCellM = layer.cellM;
       }
     }
     return ground;
-  }
-
-  private async rasterOf(layer: Layer): Promise<Raster> {
-    const samplesOf = ({ source: { grid } }: Layer): number =>
-      grid.columns * grid.rows;
-    let raster = this.rasters.get(layer);
-    this.rasters.delete(layer);
-    if (!raster) {
-      this.cachedSamples += samplesOf(layer);
-      for (const oldest of this.rasters.keys()) {
-        if (this.cachedSamples <= CACHED_SAMPLES) break;
-        this.rasters.delete(oldest);
-        this.cachedSamples -= samplesOf(oldest);
-      }
-      raster = new Raster(layer.source.grid, await layer.source.read());
-    }
-    this.rasters.set(layer, raster);
-    return raster;
   }
 }

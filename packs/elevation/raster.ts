@@ -10,6 +10,8 @@ export interface Taps {
   /** The sample before the position, and the share of the way to the next. */
   cell: number;
   share: number;
+  /** In the half cell past the last sample. */
+  isBeyond: boolean;
   /** The first of four samples, and their weights. */
   first: number;
   weights: number[];
@@ -21,17 +23,17 @@ export const MIN_SAMPLES = 4;
 export function tapsAt(position: number, samples: number): Taps {
   const cell = Math.max(0, Math.min(samples - 2, Math.floor(position)));
   const t = position - cell;
-  const cubic =
-    t < 0 || t > 1
-      ? [0, 1 - t, t, 0]
-      : [
-          (t * (t * (2 - t) - 1)) / 2,
-          (t * t * (3 * t - 5) + 2) / 2,
-          (t * (t * (4 - 3 * t) + 1)) / 2,
-          (t * t * (t - 1)) / 2,
-        ];
+  const isBeyond = t < 0 || t > 1;
+  const cubic = isBeyond
+    ? [0, 1 - t, t, 0]
+    : [
+        (t * (t * (2 - t) - 1)) / 2,
+        (t * t * (3 * t - 5) + 2) / 2,
+        (t * (t * (4 - 3 * t) + 1)) / 2,
+        (t * t * (t - 1)) / 2,
+      ];
   if (cell > 0 && cell < samples - 2) {
-    return { cell, share: t, first: cell - 1, weights: cubic };
+    return { cell, share: t, isBeyond, first: cell - 1, weights: cubic };
   }
   const first = clamp(cell - 1, 0, samples - MIN_SAMPLES);
   const weights = [0, 0, 0, 0];
@@ -41,11 +43,11 @@ export function tapsAt(position: number, samples: number): Taps {
     weights[inside - first] += 2 * weight;
     weights[2 * inside - sample - first] -= weight;
   });
-  return { cell, share: clamp(t, 0, 1), first, weights };
+  return { cell, share: clamp(t, 0, 1), isBeyond, first, weights };
 }
 
 function unlessBlank(mask: Uint8Array): Uint8Array | null {
-  return mask.some(value => value > 0) ? mask : null;
+  return Buffer.alloc(mask.length).equals(mask) ? null : mask;
 }
 
 /** A source's heights, mended and ready to be sampled. */
@@ -53,6 +55,7 @@ export class Raster {
   readonly cellM: number;
   private readonly columns: number;
   private readonly heightsM: Float32Array;
+  private readonly blendedRow: Float64Array;
   private readonly sea: Uint8Array | null;
   private readonly voidDepths: Uint8Array | null;
 
@@ -62,6 +65,7 @@ export class Raster {
     this.cellM = cellM;
     this.columns = grid.columns;
     this.heightsM = heightsM;
+    this.blendedRow = new Float64Array(grid.columns);
     voidSpikes(heightsM, grid.columns, cellM);
     this.voidDepths = unlessBlank(voidDepths(heightsM, grid.columns));
     fillVoids(heightsM, grid.columns);
@@ -69,26 +73,46 @@ export class Raster {
     restoreCrests(heightsM, grid.columns, cellM);
   }
 
-  heightM(across: Taps, down: Taps): number {
+  /** Fills `out` with the heights where each of `acrosses` meets one row. */
+  heightsAlong(acrosses: Taps[], down: Taps, out: Float64Array): void {
     const { heightsM, columns } = this;
-    const { weights } = across;
-    let sum = 0;
-    for (let i = 0; i < 4; i++) {
-      const at = (down.first + i) * columns + across.first;
-      sum +=
-        down.weights[i] *
-        (weights[0] * heightsM[at] +
-          weights[1] * heightsM[at + 1] +
-          weights[2] * heightsM[at + 2] +
-          weights[3] * heightsM[at + 3]);
+    const [d0, d1, d2, d3] = down.weights;
+    // Going down first lets the positions between the same columns share the work.
+    const blended = this.blendedRow;
+    let ready = 0;
+    for (let i = 0; i < acrosses.length; i++) {
+      const { first, cell, isBeyond, weights } = acrosses[i];
+      if (first + MIN_SAMPLES < ready) ready = 0;
+      for (let x = Math.max(ready, first); x < first + MIN_SAMPLES; x++) {
+        const at = down.first * columns + x;
+        blended[x] =
+          d0 * heightsM[at] +
+          d1 * heightsM[at + columns] +
+          d2 * heightsM[at + 2 * columns] +
+          d3 * heightsM[at + 3 * columns];
+      }
+      ready = first + MIN_SAMPLES;
+      // A cubic's overshoot sharpens a crest, but would dig a moat along a shore.
+      // Past the last sample a slope must run on, to meet the next tile's.
+      const at = down.cell * columns + cell;
+      const north = heightsM[at] < heightsM[at + 1] ? at : at + 1;
+      const below = at + columns;
+      const south = heightsM[below] < heightsM[below + 1] ? below : below + 1;
+      out[i] = Math.max(
+        weights[0] * blended[first] +
+          weights[1] * blended[first + 1] +
+          weights[2] * blended[first + 2] +
+          weights[3] * blended[first + 3],
+        isBeyond || down.isBeyond
+          ? -Infinity
+          : Math.min(heightsM[north], heightsM[south]),
+      );
     }
-    // A cubic's overshoot sharpens a crest, but would dig a moat along a shore.
-    const at = down.cell * columns + across.cell;
-    const floorM = Math.min(
-      Math.min(heightsM[at], heightsM[at + 1]),
-      Math.min(heightsM[at + columns], heightsM[at + columns + 1]),
-    );
-    return Math.max(sum, floorM);
+  }
+
+  /** With no sea and no void. */
+  get isPlain(): boolean {
+    return !this.sea && !this.voidDepths;
   }
 
   seaShare(across: Taps, down: Taps): number {

@@ -23,7 +23,11 @@ export interface Footprint {
   cellM: number;
 }
 
-export type Fade = (lat: number, lon: number, voidDepthCells: number) => number;
+export interface Fade {
+  /** Whether the source counts in full all over a box, voids aside. */
+  isWholeIn(box: Bounds): boolean;
+  at(lat: number, lon: number, voidDepthCells: number): number;
+}
 
 function without(box: Bounds, hole: Bounds): Bounds[] {
   const minLat = Math.max(box.minLat, hole.minLat);
@@ -74,7 +78,14 @@ export function fadeOf(
   const lonScale = Math.cos(midLat * RAD_PER_DEG);
   const fadeDeg = fadeM / M_PER_DEG;
   const bridged = clamp(beneathM / cellM, BRIDGED_CELLS.min, BRIDGED_CELLS.max);
-  return (lat, lon, voidDepthCells) => {
+  const isWholeIn = (box: Bounds): boolean =>
+    gaps.every(
+      gap =>
+        Math.max(gap.minLat - box.maxLat, box.minLat - gap.maxLat) > fadeDeg ||
+        Math.max(gap.minLon - box.maxLon, box.minLon - gap.maxLon) * lonScale >
+          fadeDeg,
+    );
+  function at(lat: number, lon: number, voidDepthCells: number): number {
     let nearest = fadeDeg * fadeDeg;
     for (let i = 0; i < gaps.length; i++) {
       const gap = gaps[i];
@@ -87,5 +98,6 @@ export function fadeOf(
       smoothstep(0, fadeDeg, Math.sqrt(nearest)) *
       smoothstep(2 * bridged, bridged, voidDepthCells)
     );
-  };
+  }
+  return { isWholeIn, at };
 }

@@ -86,8 +86,8 @@ function osmRef(id: unknown): string {
 export async function readGeoJson(
   file: string,
   isWanted: (tags: Tags) => boolean,
-): Promise<TaggedFeature[]> {
-  const features: TaggedFeature[] = [];
+  visit: (feature: TaggedFeature) => void,
+): Promise<void> {
   let isCollection = false;
   let count = 0;
   const take = (value: unknown): void => {
@@ -95,7 +95,7 @@ export async function readGeoJson(
     const tags = tagsOf(properties ?? {});
     const shape = isWanted(tags) && shapeOf(geometry);
     if (shape) {
-      features.push({
+      visit({
         ref: osmRef(id) || osmRef(tags['@id'] ?? tags.id),
         tags,
         shape,
@@ -129,5 +129,4 @@ export async function readGeoJson(
   if (!isCollection) {
     throw new Error('it is not a GeoJSON FeatureCollection');
   }
-  return features;
 }

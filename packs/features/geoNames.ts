@@ -28,6 +28,8 @@ const NOT_A_NAME = /^[A-Z]{3}$|^[A-Z]{0,2}\d+$|^[a-z '`-]+$/;
 export interface GeoName {
   place: SourcePlace;
   population: number;
+  /** A coarse grid's height. */
+  modelledM: number | null;
   timeZone: string;
 }
 
@@ -86,6 +88,7 @@ function parseRow(line: string): GeoName | null {
     .split(/ ?, ?/)
     .filter(alt => alt && alt !== name && !NOT_A_NAME.test(alt));
   const isSettlement = kind === 'town' || kind === 'village';
+  const modelledM = parseHeightM(modelled);
   const place: SourcePlace = {
     id: sourceRef,
     kind,
@@ -95,9 +98,7 @@ function parseRow(line: string): GeoName | null {
     lat,
     lon,
     // The modelled height is a coarse grid's, far too low for a summit.
-    elevationM:
-      parseHeightM(surveyed) ??
-      (kind === 'peak' ? null : parseHeightM(modelled)),
+    elevationM: parseHeightM(surveyed) ?? (kind === 'peak' ? null : modelledM),
     countryCode: countryCode.trim().toUpperCase(),
     sourceRef,
     importance: isSettlement
@@ -107,7 +108,7 @@ function parseRow(line: string): GeoName | null {
     wikidata: null,
     rough: !isSettlement && isWholeMinute(lat) && isWholeMinute(lon),
   };
-  return { place, population, timeZone };
+  return { place, population, modelledM, timeZone };
 }
 
 async function readRows(

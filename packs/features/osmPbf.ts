@@ -1,134 +1,107 @@
-import { createReadStream } from 'node:fs';
-import type { TransformCallback } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
-import { OSMTransform } from 'osm-pbf-parser-node';
+import { withNodes, type NodeLimits } from './nodeUsers';
+import { scan } from './pbfScan';
 import { joinRings } from './rings';
-import type { LonLat, TaggedFeature, Tags } from './types';
+import type { TaggedFeature, Tags } from './types';
 
-export type OsmElement = { id: number; tags?: Tags } & (
-  | { type: 'node'; lat: number; lon: number }
-  | { type: 'way'; refs: number[] }
-  | { type: 'relation'; members: { type: string; ref: number; role: string }[] }
-);
-
-interface Outline {
+interface Relation {
   ref: string;
   tags: Tags;
   wayIds: number[];
 }
 
+interface Outline {
+  ref: string;
+  tags: Tags;
+  /** Node ids. */
+  rings: number[][];
+}
+
 const RING_ROLES = ['outer', 'inner', ''];
 
-/** The library throws on damaged input, which inside a stream would end the process. */
-class PbfParser extends OSMTransform {
-  override _transform(
-    chunk: Buffer,
-    encoding: BufferEncoding,
-    done: TransformCallback,
-  ): void {
-    try {
-      super._transform(chunk, encoding, done);
-    } catch (error) {
-      done(error as Error);
-    }
-  }
-}
-
-export async function scan(
-  file: string,
-  withTags: boolean,
-  visit: (element: OsmElement) => void,
-): Promise<void> {
-  const parser = new PbfParser({ withTags });
-  parser.on('data', (block: OsmElement[]) => block.forEach(visit));
-  await pipeline(createReadStream(file), parser).catch((cause: unknown) => {
-    throw new Error('it is cut short, damaged or not an OSM PBF file', {
-      cause,
-    });
-  });
-}
-
-/** Fills in the node ids of the ways that are still without them. */
-async function readWays(
-  file: string,
-  ways: Map<number, number[] | null>,
-): Promise<void> {
-  if ([...ways.values()].includes(null)) {
-    await scan(file, false, element => {
-      if (element.type === 'way' && ways.has(element.id)) {
-        ways.set(element.id, element.refs);
-      }
-    });
-  }
-}
-
-async function readNodes(
-  file: string,
-  ids: Set<number>,
-): Promise<Map<number, LonLat>> {
-  const positions = new Map<number, LonLat>();
-  if (ids.size > 0) {
-    await scan(file, false, element => {
-      if (element.type === 'node' && ids.has(element.id)) {
-        positions.set(element.id, [element.lon, element.lat]);
-      }
-    });
-  }
-  return positions;
-}
+/** Their members' node ids are in memory together. */
+const RELATIONS_PER_PASS = 200_000;
 
 function isComplete<Item>(items: (Item | null | undefined)[]): items is Item[] {
   return items.every(Boolean);
 }
 
-/**
- * The nodes, closed ways and multipolygons that have wanted tags. The file is
- * streamed up to three times, so that only their own nodes are ever in memory.
- * Outlines that the extract holds only in part are left out.
- */
-export async function readOsmPbf(
+async function readMembers(
   file: string,
-  isWanted: (tags: Tags) => boolean,
-): Promise<TaggedFeature[]> {
-  const features: TaggedFeature[] = [];
-  const outlines: Outline[] = [];
-  const ways = new Map<number, number[] | null>();
-  await scan(file, true, element => {
-    const { tags } = element;
-    if (!tags || !isWanted(tags)) {
-      return;
-    }
-    const ref = `${element.type}/${element.id}`;
-    if (element.type === 'node') {
-      features.push({
-        ref,
-        tags,
-        shape: { type: 'point', at: [element.lon, element.lat] },
-      });
-    } else if (element.type === 'way') {
+  relations: Relation[],
+): Promise<Map<number, number[] | null>> {
+  const ways = new Map<number, number[] | null>(
+    relations.flatMap(({ wayIds }) => wayIds.map(id => [id, null])),
+  );
+  await scan(file, false, element => {
+    if (element.type === 'way' && ways.has(element.id)) {
       ways.set(element.id, element.refs);
-      outlines.push({ ref, tags, wayIds: [element.id] });
-    } else if (tags.type === 'multipolygon') {
-      const wayIds = element.members
-        .filter(({ type, role }) => type === 'way' && RING_ROLES.includes(role))
-        .map(member => member.ref);
-      wayIds.forEach(id => ways.set(id, ways.get(id) ?? null));
-      outlines.push({ ref, tags, wayIds });
     }
   });
-  await readWays(file, ways);
-  const positions = await readNodes(
-    file,
-    new Set([...ways.values()].flatMap(ids => ids ?? [])),
-  );
+  return ways;
+}
 
-  for (const { ref, tags, wayIds } of outlines) {
-    const members = wayIds.map(id => ways.get(id));
-    const joined = isComplete(members) ? joinRings(members) : null;
-    const rings = (joined ?? []).map(ring => ring.map(id => positions.get(id)));
-    if (rings.length > 0 && rings.every(isComplete)) {
-      features.push({ ref, tags, shape: { type: 'area', rings } });
+/**
+ * Streams the nodes, closed ways and multipolygons that have wanted tags.
+ * Outlines that the extract holds only in part are left out.
+ */
+export function readOsmPbf(
+  file: string,
+  isWanted: (tags: Tags) => boolean,
+  visit: (feature: TaggedFeature) => void,
+  limits?: NodeLimits,
+): Promise<void> {
+  async function collect(
+    add: (outline: Outline, nodeIds: number[]) => void,
+  ): Promise<void> {
+    function addWays(
+      ref: string,
+      tags: Tags,
+      ways: (number[] | null | undefined)[],
+    ): void {
+      const rings = isComplete(ways) ? joinRings(ways) : null;
+      if (rings?.length) add({ ref, tags, rings }, rings.flat());
+    }
+    const relations: Relation[] = [];
+    await scan(file, true, element => {
+      const { tags } = element;
+      if (!tags || !isWanted(tags)) return;
+      const ref = `${element.type}/${element.id}`;
+      if (element.type === 'node') {
+        const { lon, lat } = element;
+        visit({ ref, tags, shape: { type: 'point', at: [lon, lat] } });
+      } else if (element.type === 'way') {
+        addWays(ref, tags, [element.refs]);
+      } else if (tags.type === 'multipolygon') {
+        const wayIds = element.members
+          .filter(
+            ({ type, role }) => type === 'way' && RING_ROLES.includes(role),
+          )
+          .map(member => member.ref);
+        relations.push({ ref, tags, wayIds });
+      }
+    });
+    while (relations.length > 0) {
+      const pass = relations.splice(0, RELATIONS_PER_PASS);
+      const members = await readMembers(file, pass);
+      for (const { ref, tags, wayIds } of pass) {
+        addWays(
+          ref,
+          tags,
+          wayIds.map(id => members.get(id)),
+        );
+      }
     }
   }
-  return features;
+
+  return withNodes(
+    file,
+    collect,
+    ({ ref, tags, rings: idRings }, locate) => {
+      const rings = idRings.map(ring => ring.map(locate));
+      if (rings.every(isComplete)) {
+        visit({ ref, tags, shape: { type: 'area', rings } });
+      }
+    },
+    limits,
+  );
 }

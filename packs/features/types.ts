@@ -26,9 +26,8 @@ export interface TaggedFeature {
   shape: Shape;
 }
 
-/** What one file holds. */
-export interface SourceContent {
-  places: SourcePlace[];
-  covers: CoverPolygon[];
-  credits: string[];
+/** Takes what a file holds, as it is read. */
+export interface FeatureSink {
+  place(place: SourcePlace): void;
+  cover(cover: CoverPolygon): void;
 }

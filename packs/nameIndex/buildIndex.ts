@@ -1,40 +1,10 @@
 import initSqlJs, { type Database, type SqlValue } from 'sql.js';
-import {
-  NAME_INDEX_SCHEMA,
-  onGlobe,
-  toPlaceRow,
-} from '../../src/lib/names/indexFormat';
-import { laterWordKeys, wholeKeys } from '../../src/lib/names/nameKeys';
+import { NAME_INDEX_SCHEMA, toPlaceRow } from '../../src/lib/names/indexFormat';
+import { keyRowsOf } from '../../src/lib/names/keyRows';
 import type { Place } from '../../src/lib/place';
 
-function sharedLength(a: string, b: string): number {
-  let length = 0;
-  while (length < a.length && a[length] === b[length]) {
-    length++;
-  }
-  return length;
-}
-
 function* keyRows(ranked: Place[]): Generator<SqlValue[]> {
-  for (const [rank, place] of ranked.entries()) {
-    const position = onGlobe(place);
-    for (const [isLaterWord, keys] of [
-      wholeKeys(place),
-      laterWordKeys(place),
-    ].entries()) {
-      let previous = '';
-      for (const key of [...keys].sort()) {
-        yield [
-          isLaterWord,
-          key,
-          rank,
-          sharedLength(previous, key),
-          ...position,
-        ];
-        previous = key;
-      }
-    }
-  }
+  for (const [rank, place] of ranked.entries()) yield* keyRowsOf(place, rank);
 }
 
 function* placeRows(places: Place[]): Generator<SqlValue[]> {

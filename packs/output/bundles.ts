@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { ChunkKey } from '../../src/lib/pack/chunkKey';
 import type { ChunkEntry } from '../../src/lib/pack/manifest';
+import { replaceFile, sha256 } from '../files';
 
 export interface Chunk {
   key: ChunkKey;
@@ -12,27 +12,12 @@ export interface Chunk {
 /** A host that ignores Range sends a whole file, so files stay small. */
 const BUNDLE_BYTES = 2 * 1024 * 1024;
 
-export function sha256(content: Uint8Array | string): string {
-  return createHash('sha256').update(content).digest('hex');
-}
-
-export async function writeUnder(
-  dir: string,
-  file: string,
-  content: Uint8Array | string,
-): Promise<void> {
-  await mkdir(path.dirname(path.join(dir, file)), { recursive: true });
-  await writeFile(path.join(dir, file), content);
-}
-
 /** A bundle is named for its content, so no rebuild changes the bytes under an old manifest. */
-async function writeBundle(
-  dir: string,
-  chunks: Chunk[],
-): Promise<ChunkEntry[]> {
+function writeBundle(dir: string, chunks: Chunk[]): ChunkEntry[] {
   const content = Buffer.concat(chunks.map(chunk => chunk.bytes));
   const file = `chunks/${sha256(content).slice(0, 20)}.bin`;
-  await writeUnder(dir, file, content);
+  if (!existsSync(path.join(dir, file)))
+    replaceFile(path.join(dir, file), content);
   let end = 0;
   return chunks.map(({ key, bytes }) => {
     const offset = end;
@@ -42,10 +27,7 @@ async function writeBundle(
 }
 
 /** Stores chunks end to end, in the order given. */
-export async function writeBundles(
-  dir: string,
-  chunks: Chunk[],
-): Promise<ChunkEntry[]> {
+export function writeBundles(dir: string, chunks: Chunk[]): ChunkEntry[] {
   const bundles: Chunk[][] = [];
   let room = 0;
   for (const chunk of chunks) {
@@ -56,7 +38,5 @@ export async function writeBundles(
     bundles[bundles.length - 1].push(chunk);
     room -= chunk.bytes.length;
   }
-  return (
-    await Promise.all(bundles.map(bundle => writeBundle(dir, bundle)))
-  ).flat();
+  return bundles.flatMap(bundle => writeBundle(dir, bundle));
 }

@@ -1,4 +1,13 @@
-import { readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import {
+  mkdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  utimes,
+  writeFileSync,
+} from 'node:fs';
+import { hostname } from 'node:os';
+import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const POLL_MS = 200;
@@ -6,17 +15,22 @@ const POLL_MS = 200;
 /** A lock is empty for an instant, between being made and being signed. */
 const UNSIGNED_MS = 5000;
 
+/** Another machine's process cannot be asked about, so an owner keeps touching its lock. */
+const TOUCH_MS = 30_000;
+const UNTOUCHED_MS = 30 * 60_000;
+
 function hasCode(error: unknown, code: string): boolean {
   return (error as NodeJS.ErrnoException).code === code;
 }
 
 function isAbandoned(file: string): boolean {
   try {
-    const owner = Number(readFileSync(file, 'utf8'));
-    if (!owner) return Date.now() - statSync(file).mtimeMs > UNSIGNED_MS;
+    const [owner, host] = readFileSync(file, 'utf8').split('@');
+    const ageMs = Date.now() - statSync(file).mtimeMs;
+    if (!Number(owner)) return ageMs > UNSIGNED_MS;
     // Signal 0 only asks whether the process exists.
-    process.kill(owner, 0);
-    return false;
+    if (!host || host === hostname()) process.kill(Number(owner), 0);
+    return ageMs > UNTOUCHED_MS;
   } catch (error) {
     return hasCode(error, 'ESRCH');
   }
@@ -24,7 +38,7 @@ function isAbandoned(file: string): boolean {
 
 function tryLock(file: string): boolean {
   try {
-    writeFileSync(file, String(process.pid), { flag: 'wx' });
+    writeFileSync(file, `${process.pid}@${hostname()}`, { flag: 'wx' });
     return true;
   } catch (error) {
     if (!hasCode(error, 'EEXIST')) throw error;
@@ -39,13 +53,19 @@ export async function withLock<T>(
   onWait: () => void,
   work: () => Promise<T>,
 ): Promise<T> {
+  mkdirSync(path.dirname(file), { recursive: true });
   while (!tryLock(file)) {
     onWait();
     await sleep(POLL_MS);
   }
+  const touching = setInterval(
+    () => utimes(file, new Date(), new Date(), () => {}),
+    TOUCH_MS,
+  );
   try {
     return await work();
   } finally {
+    clearInterval(touching);
     rmSync(file, { force: true });
   }
 }

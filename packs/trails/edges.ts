@@ -10,8 +10,14 @@ import {
   positionOf,
   type Edge,
   type TrailNode,
+  type Way,
 } from '../../src/lib/trails/network';
-import type { Walk } from './readWays';
+
+/** A way, or a part of one, that can be walked from end to end. */
+export interface Walk {
+  way: Way;
+  nodes: { at: TrailNode; isJunction: boolean }[];
+}
 
 /** Longer legs get more nodes, so that a route can begin close to any spot on them. */
 const LONGEST_LEG_M = 100;

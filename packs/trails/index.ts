@@ -1,4 +1,3 @@
-import path from 'node:path';
 import type { TileId } from '../../src/lib/geodesy/mercator';
 import { chunkKey, type ChunkKey } from '../../src/lib/pack/chunkKey';
 import { tileGapM, tilesWhere } from '../../src/lib/pack/coverage';
@@ -10,10 +9,7 @@ import {
   type Edge,
 } from '../../src/lib/trails/network';
 import { encodeTrails } from '../../src/lib/trails/trailsCodec';
-import { dataFilesIn } from '../features';
 import type { Chunk } from '../output/bundles';
-import { edgesOf } from './edges';
-import { readWalks } from './readWays';
 
 /** An edge goes into the chunks of both its ends, so a node's chunk knows every way out of it. */
 export function chunksOf(edges: Edge[]): Chunk[] {
@@ -31,14 +27,6 @@ export function chunksOf(edges: Edge[]): Chunk[] {
   return [...edgesIn.keys()]
     .sort()
     .map(key => ({ key, bytes: encodeTrails(edgesIn.get(key)!) }));
-}
-
-/** The trails of every OpenStreetMap extract in a sources folder's `features/`. */
-export async function trailChunks(sourcesDir: string): Promise<Chunk[]> {
-  const extracts = dataFilesIn(path.join(sourcesDir, 'features')).filter(file =>
-    /\.pbf$/i.test(file),
-  );
-  return chunksOf((await readWalks(extracts)).flatMap(edgesOf));
 }
 
 /** Those whose trails can be seen from inside an area. */

@@ -8,7 +8,7 @@ import {
 import { tileCentre } from '../../src/lib/geodesy/mercator';
 import { areaIdAt, areaTile } from '../../src/lib/pack/area';
 import type { Place } from '../../src/lib/place';
-import { survey } from '../../src/lib/sightlines/survey';
+import { survey, WHOLE_CIRCLE } from '../../src/lib/sightlines/survey';
 import { standingAt } from '../../src/lib/viewpoint';
 import type { MapData } from '../mapData';
 import { areaAround, landscapeOf } from '../packLandscape';
@@ -22,6 +22,7 @@ export interface OpeningView {
 
 const MATTERHORN = { lat: 45.9764, lon: 7.6586 };
 const BEST_DISTANCE_M = 8000;
+const UNDERFOOT_M = 300;
 const FOV_DEG = 45;
 const SUMMITS_TRIED = 5;
 const NEIGHBOURS_TRIED = 6;
@@ -78,6 +79,27 @@ async function bestViewOf(
     }
   }
   return best?.link ?? null;
+}
+
+/** From a given spot, towards the chief summit in sight. */
+export async function chooseViewFrom(
+  position: LatLon,
+  packDir: string,
+): Promise<OpeningView> {
+  const landscape = landscapeOf(areaAround(packDir, position));
+  const { eye } = await landscape.stand(standingAt(position));
+  const outlook = await survey(landscape, eye, { wedge: WHOLE_CIRCLE });
+  const [summit] = (outlook?.sights ?? [])
+    .map(({ place }) => place)
+    .filter(
+      place => place.kind === 'peak' && distanceM(eye, place) > UNDERFOOT_M,
+    )
+    .sort((a, b) => b.importance - a.importance);
+  const heading = summit ? Math.round(bearingDeg(eye, summit)) : 0;
+  return {
+    link: { ...position, heading, time: morningAt(position) },
+    summit: summit?.name ?? null,
+  };
 }
 
 /** The Matterhorn where the sources hold it, and otherwise their chief summit. */
