@@ -118,8 +118,8 @@ test('a track is flown, paused and scrubbed', async ({ app, page, scene }) => {
   await page.mouse.up();
   await expect(seek).toHaveAttribute('aria-valuenow', '100');
   await app.settled();
-  // The eye trails the track's end by 500 m.
-  expect(distanceM(await shownPosition(page), points[0])).toBeCloseTo(1500, -2);
+  // The eye trails the track's end by 800 m.
+  expect(distanceM(await shownPosition(page), points[0])).toBeCloseTo(1200, -2);
 
   await page.getByTestId('tour-close').click();
   await expect(page.getByTestId('tour-player')).toHaveCount(0);

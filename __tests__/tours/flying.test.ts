@@ -61,7 +61,7 @@ describe('a tour', () => {
     expect(await page.run(12)).toBe(false);
     expect(guide.ride.get().playing).toBe(false);
     expect(guide.share.get()).toBe(1);
-    expect(distanceM(host.viewpoint, TRAILHEAD)).toBeCloseTo(1500, -1);
+    expect(distanceM(host.viewpoint, TRAILHEAD)).toBeCloseTo(1200, -1);
     guide.setPlaying(true);
     await page.run(1);
     expect(guide.share.get()).toBeGreaterThan(0);
@@ -97,7 +97,7 @@ describe('a tour', () => {
     guide.share.watch(share => shares.push(share));
     await page.run(1);
     expect(shares).toEqual([]);
-    expect(distanceM(host.viewpoint, TRAILHEAD)).toBeCloseTo(500, -1);
+    expect(distanceM(host.viewpoint, TRAILHEAD)).toBeCloseTo(200, -1);
     guide.setScrubbing(false);
     await page.run(1);
     expect(guide.share.get()).toBeGreaterThan(0.5);

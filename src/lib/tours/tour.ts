@@ -20,11 +20,11 @@ import { smoothed } from './smoothing';
 const SECONDS_PER_ROOT_M = 0.8;
 const LONGEST_S = 600;
 /** The eye trails by this much of the flight, so that the ground passes at one pace on every tour. */
-const TRAILING_S = 5;
-const TRAILING_M = { least: 500, most: 12_000 };
-const RISE_PER_TRAILING = 0.4;
+const TRAILING_S = 8;
+const TRAILING_M = { least: 800, most: 12_000 };
+const RISE_PER_TRAILING = 0.25;
 /** Leaves room for the skyline and its names. */
-const LOOK_OVER_DEG = 7;
+const LOOK_OVER_DEG = 8;
 
 /** Shorter gaps between segments are flown across. */
 const SHORTEST_CUT_M = 1000;
