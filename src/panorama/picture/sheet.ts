@@ -123,7 +123,8 @@ export class Sheet implements Picture {
       run.rows,
       Math.ceil((skyRow - 1) / PATCH_INNER_PX),
     );
-    if (withGround < run.rows) {
+    // A higher run must not take back the sky that a lower one found.
+    if (withGround < run.rows && !this.isSky(run)) {
       this.skyRows.set(this.wrapped(run.strip), run.row + withGround);
     }
     return withGround;
