@@ -1,4 +1,4 @@
-import { separationM } from '../lib/camera/eyePath';
+import { SAME_SPOT_M, separationM } from '../lib/camera/eyePath';
 import type { Camera } from '../lib/camera/look';
 import type { GeoPoint } from '../lib/geodesy/earth';
 import { rectOnScreen } from '../lib/picture/angleRect';
@@ -66,7 +66,9 @@ export class Lookout {
     mayGoRound: boolean,
   ): void {
     this.travelling = travelling;
-    const known = this.foundWithin(watch.eye, STILL_TRUE_M) !== null;
+    // It has to hold for the eye on screen too, which may have stopped a little short.
+    const known =
+      this.foundWithin(watch.eye, STILL_TRUE_M - SAME_SPOT_M) !== null;
     const resting = performance.now() < this.foundAtMs + TRAVELLING_PAUSE_MS;
     const mustWait = travelling
       ? this.underWay || resting
