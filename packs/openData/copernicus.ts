@@ -5,7 +5,7 @@ import { openElevationFile } from '../elevation/catalogue';
 import type { ElevationSource } from '../elevation/grid';
 import { remembered } from '../remembered';
 import type { Supply } from '../supply';
-import { download, type Fetching } from './download';
+import { cacheFolder, download, type Fetching } from './download';
 
 function degrees(deg: number, [plus, minus]: string, digits: number): string {
   return (deg < 0 ? minus : plus) + String(Math.abs(deg)).padStart(digits, '0');
@@ -32,10 +32,11 @@ export function cellsMeeting({
 /** Fetches whole cells of GLO-30. */
 export function copernicus(fetching: Fetching): Supply['elevationWithin'] {
   const { copernicusUrl } = fetching.settings;
+  const folder = cacheFolder('copernicus', copernicusUrl);
   // The open sea has no cells. With the list, a 404 is never mistaken for it.
   const listAt = remembered(async url => {
     const file = await download(
-      { url, file: 'copernicus/tileList.txt', kind: 'a list of tiles' },
+      { url, file: `${folder}/tileList.txt`, kind: 'a list of tiles' },
       fetching,
     );
     return new Set((await readFile(file, 'utf8')).split(/\s+/));
@@ -44,7 +45,7 @@ export function copernicus(fetching: Fetching): Supply['elevationWithin'] {
     const url = `${copernicusUrl}/${name}/${name}.tif`;
     return openElevationFile(
       await download(
-        { url, file: `copernicus/${name}.tif`, kind: 'a GeoTIFF' },
+        { url, file: `${folder}/${name}.tif`, kind: 'a GeoTIFF' },
         fetching,
       ),
     );

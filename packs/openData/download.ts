@@ -42,6 +42,11 @@ export interface Fetching {
   report: Report;
 }
 
+/** A service's folder in the cache. Another address may have other data, so each has its own. */
+export function cacheFolder(service: string, url: string): string {
+  return `${service}-${sha256(url).slice(0, 8)}`;
+}
+
 function sizeOf(file: string): number {
   return statSync(file, { throwIfNoEntry: false })?.size ?? 0;
 }

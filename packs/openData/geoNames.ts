@@ -1,11 +1,12 @@
-import { download, type Fetching } from './download';
+import { cacheFolder, download, type Fetching } from './download';
 
 /** Fetches the dump of the whole world. */
 export function worldDump(fetching: Fetching): Promise<string> {
+  const { geoNamesUrl } = fetching.settings;
   return download(
     {
-      url: `${fetching.settings.geoNamesUrl}/allCountries.zip`,
-      file: 'geonames/allCountries.zip',
+      url: `${geoNamesUrl}/allCountries.zip`,
+      file: `${cacheFolder('geonames', geoNamesUrl)}/allCountries.zip`,
       kind: 'a zip archive',
     },
     fetching,

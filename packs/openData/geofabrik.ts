@@ -6,7 +6,7 @@ import { outlineOf, type Outline } from '../cover/outlines';
 import { naming } from '../files';
 import { remembered } from '../remembered';
 import { forSpansInside } from '../scanlines';
-import { download, type Fetching } from './download';
+import { cacheFolder, download, type Fetching } from './download';
 
 /** Shapes are compared at this many points along each side of a box. */
 const GRID = 128;
@@ -117,9 +117,10 @@ export function geofabrik(
   fetching: Fetching,
 ): (box: Bounds) => Promise<string[]> {
   const { geofabrikUrl } = fetching.settings;
+  const folder = cacheFolder('geofabrik', geofabrikUrl);
   const extractsAt = remembered(async url => {
     const file = await download(
-      { url, file: 'geofabrik/index-v1.json', kind: 'a JSON document' },
+      { url, file: `${folder}/index-v1.json`, kind: 'a JSON document' },
       fetching,
     );
     return naming(file, async () =>
@@ -131,7 +132,7 @@ export function geofabrik(
     for (const extract of (await extractsAt(geofabrikUrl)).within(box)) {
       if (!meets(extract, box)) continue;
       const { href: url } = new URL(extract.url, geofabrikUrl);
-      const file = `geofabrik/${encodeURIComponent(extract.id)}.osm.pbf`;
+      const file = `${folder}/${encodeURIComponent(extract.id)}.osm.pbf`;
       files.push(
         await download({ url, file, kind: 'an OSM PBF file' }, fetching),
       );

@@ -19,7 +19,7 @@ import { terrariumSource, terrariumZoomAt } from '../elevation/terrarium';
 import { readOwnJson, replaceFile } from '../files';
 import { remembered } from '../remembered';
 import type { Supply } from '../supply';
-import type { Fetching } from './download';
+import { cacheFolder, type Fetching } from './download';
 import { persistently, rangeOf, Refusal, versionOf } from './http';
 import type { OpenDataSettings } from './settings';
 
@@ -68,7 +68,10 @@ export function mapterhorn({
   report,
 }: Fetching): Supply['elevationWithin'] {
   const archive = remoteArchive(settings);
-  const dir = path.join(settings.cacheDir, 'mapterhorn');
+  const dir = path.join(
+    settings.cacheDir,
+    cacheFolder('mapterhorn', settings.mapterhornUrl),
+  );
 
   /** The open sea has no tiles. */
   async function listTiles(block: TileId): Promise<TileId[]> {

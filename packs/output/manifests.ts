@@ -17,6 +17,7 @@ import {
   type ChunkEntry,
   type Manifest,
 } from '../../src/lib/pack/manifest';
+import { trailTilesFor } from '../trails';
 
 /** What someone in the area needs of the stored chunks: coarse ones first, then near ones. */
 export function areaManifest(
@@ -32,7 +33,11 @@ export function areaManifest(
   const names = tilesWhere(
     tile => tile.z <= NAMES_ZOOM && isInViewRange(area, tile),
   ).map(tile => ({ tile, key: chunkKey('names', tile) }));
-  const chunks = [...names, ...heights]
+  const trails = trailTilesFor(area).map(tile => ({
+    tile,
+    key: chunkKey('features', tile),
+  }));
+  const chunks = [...names, ...heights, ...trails]
     .map(({ tile, key }) => ({ key, z: tile.z, gapM: tileGapM(area, tile) }))
     .sort((a, b) => a.z - b.z || a.gapM - b.gapM)
     .flatMap(({ key }) => stored.get(key) ?? []);
