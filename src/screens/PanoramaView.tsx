@@ -21,6 +21,7 @@ import { CompassCorrection } from '../components/sensor/CompassCorrection';
 import { TimeChip } from '../components/sky/TimeChip';
 import { useSkyGrid } from '../components/sky/useSkyGrid';
 import { TourPlayer } from '../components/tours/TourPlayer';
+import { RouteResult } from '../components/trails/RouteResult';
 import { TrailLegend } from '../components/trails/TrailLegend';
 import { usePanoramaHost } from '../context/PanoramaContext';
 import { useWatched } from '../hooks/useWatched';
@@ -67,6 +68,7 @@ export function PanoramaView(): ReactElement {
               <ImportNotice />
               <LocatePrompt />
               <AreaBanner />
+              <RouteResult />
             </>
           }
           headline={!hasViewpoint && <Welcome />}
