@@ -35,6 +35,8 @@ const UNREACHED: [file: RegExp, name: string][] = [
   [/^node_modules\/i18next\//, 'Intl.Locale'],
   // Only after it has found `Buffer` on the global object.
   [/^node_modules\/exifr\//, 'Buffer'],
+  // Only after it has found `SharedArrayBuffer` on the global object.
+  [/^node_modules\/@exodus\/bytes\//, 'SharedArrayBuffer'],
   // Only in a warning that is guarded by its own test for the web.
   [/^node_modules\/react-native-reanimated\/.*JSReanimated/, 'location'],
 ];
