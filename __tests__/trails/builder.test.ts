@@ -70,6 +70,15 @@ test('takes numbers from the widest routes, and a name where the way has none', 
   expect(wayOf(tagsOf('highway=path name=Own'), routes).name).toBe('Own');
 });
 
+test.each([
+  ['GR11, GR 11', 'GR11 - Etapa 21', 'GR11 - Etapa 21'],
+  ['GR11, GR 11', null, 'GR 11'],
+  ['1', '1714 Way', '1 · 1714 Way'],
+  [null, null, ''],
+])('titles %s and %s as "%s"', (ref, name, title) =>
+  expect(trailTitle({ ref, name })).toBe(title),
+);
+
 test('draws streets only under a hiking route, and no tunnel or pavement', () => {
   const isDrawn = (text: string, routes = []) =>
     wayOf(tagsOf(text), routes).isDrawn;

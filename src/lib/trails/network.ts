@@ -89,9 +89,16 @@ export function edgeAlong(way: Way, nodes: TrailNode[]): Edge {
   return { way, nodes, lengthM: Math.ceil(lengthM * 10) / 10 };
 }
 
-/** "GR 11 · Camí de la Muntanya"; empty for a way with neither number nor name. */
+/** Maps write the same number as "GR11" and as "GR 11". */
+function unspaced(text: string): string {
+  return text.replace(/\s/g, '');
+}
+
+/** "GR 11 · Camí de la Muntanya", with no number twice; empty for a way with neither. */
 export function trailTitle({ name, ref }: Pick<Way, 'name' | 'ref'>): string {
-  return ref && name?.includes(ref)
-    ? name
-    : [ref, name].filter(Boolean).join(' · ');
+  const numbers = new Map(ref?.split(', ').map(one => [unspaced(one), one]));
+  const beforeName = [...numbers]
+    .filter(forms => !forms.some(form => `${name} `.startsWith(`${form} `)))
+    .map(([, one]) => one);
+  return [beforeName.join(', '), name].filter(Boolean).join(' · ');
 }

@@ -45,7 +45,8 @@ function shortened(text: string): string {
 /** The fullest first. */
 function textsOf(stretch: Stretch): string[] {
   const title = trailTitle(stretch);
-  return [...new Set([title, stretch.ref ?? title])].map(shortened);
+  const number = trailTitle({ name: null, ref: stretch.ref });
+  return [...new Set([title, number || title])].map(shortened);
 }
 
 /** On a flat chart round `origin`, with y down as on a screen. */

@@ -33,8 +33,8 @@ const MAX_TEXT_SCALE = 1.5;
 const PLATE_EMS = 1.45;
 const PADDING_EMS = 0.5;
 const CLEARANCE_PT = 2;
-/** White on this keeps 4.5:1 over sunlit snow. */
-const PLATE_TINT = [0.05, 0.07, 0.1, 0.66] as const;
+/** Signpost brown, unlike a town's plate. White on it keeps 4.5:1 over sunlit snow. */
+const PLATE_TINT = [0.27, 0.15, 0.06, 0.78] as const;
 const TEXT_TINT = [1, 1, 1, 1] as const;
 
 function groundOf(

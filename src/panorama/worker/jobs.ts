@@ -49,6 +49,9 @@ export function jobsOn(landscape: Landscape, trails: TrailStore): Jobs {
   const lines = new LineJobs(landscape, trails);
   let latestSurvey = 0;
   let noise: Uint8Array | null = null;
+  // Lines wait for the draft picture and its labels, which end with the call for noise.
+  let endDraft!: () => void;
+  const draftEnded = new Promise<void>(resolve => (endDraft = resolve));
 
   function aboveGround(eye: GeoPoint): GeoPoint {
     const lowestM = new TerrainCursor(terrain).heightAt(eye) + MIN_CLEARANCE_M;
@@ -98,12 +101,7 @@ export function jobsOn(landscape: Landscape, trails: TrailStore): Jobs {
         }
       });
     }
-    // The draft picture does not wait for trails.
-    const draped = await lines.drapedFor(
-      request,
-      newWalker,
-      request.patient && noise !== null,
-    );
+    const draped = noise ? await lines.drapedFor(request, newWalker) : [];
     const { slotOf, uploads, placements } = slots.lend(frame);
     const { result } = landscape.peek(() => {
       const walker = newWalker();
@@ -118,7 +116,12 @@ export function jobsOn(landscape: Landscape, trails: TrailStore): Jobs {
     depth,
     stand: viewpoint => landscape.stand(viewpoint),
     ground: position => landscape.groundAt(position),
-    noise: async () => (noise = noiseTexture()).slice(),
+
+    noise: async () => {
+      noise = noiseTexture();
+      endDraft();
+      return noise.slice();
+    },
 
     route: (from, to) => planRoute(landscape, trails, from, to),
     setLine: async (id, line) => lines.linework.setLine(id, line),
@@ -127,12 +130,11 @@ export function jobsOn(landscape: Landscape, trails: TrailStore): Jobs {
       lines.trailsOn = on;
     },
 
-    trailView: async (eye, frame, detail) =>
-      lines.viewFrom(
-        eye,
-        await walkersFrom(eye, frame, { ...STANDARD, detail }),
-        detail,
-      ),
+    trailView: async (eye, frame, detail) => {
+      await draftEnded;
+      const newWalker = await walkersFrom(eye, frame, { ...STANDARD, detail });
+      return lines.viewFrom(eye, newWalker, detail);
+    },
 
     heights: positions =>
       landscape.settle(() => {

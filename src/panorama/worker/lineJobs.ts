@@ -19,22 +19,21 @@ export class LineJobs {
     private readonly trails: TrailStore,
   ) {}
 
-  /** Without `waits`, it makes do with the trails and the terrain in memory. */
+  /** An impatient request makes do with the trails and the terrain in memory. */
   async drapedFor(
-    { eye, grid, fineness }: DepthRequest,
+    { eye, grid, fineness, patient }: DepthRequest,
     newWalker: () => RayWalker,
-    waits: boolean,
   ): Promise<DrapedStrand[]> {
     const { landscape, trails, trailsOn } = this;
     trails.tidy(eye, LONGEST_SPAN_M);
     const loading = trailsOn && trails.loadNear(eye, TRAIL_RANGE_M);
-    if (waits) {
+    if (patient) {
       await loading;
     }
     const tiles = trailsOn ? trails.peekNear(eye, TRAIL_RANGE_M) : [];
     const read = (): DrapedStrand[] =>
       this.linework.drapedAcross(grid, tiles, newWalker(), fineness.detail);
-    return waits ? landscape.settle(read) : landscape.peek(read).result;
+    return patient ? landscape.settle(read) : landscape.peek(read).result;
   }
 
   async viewFrom(
