@@ -7,7 +7,7 @@ import { LookController } from '../lib/camera/lookController';
 import { focalLengthPt, unproject } from '../lib/camera/projection';
 import { horizonDeg, type LatLon } from '../lib/geodesy/earth';
 import type { Outlook } from '../lib/sightlines/sight';
-import { daylightFor, luminanceOf, skyColour } from '../lib/sky/daylight';
+import { luminanceOf, skyColour } from '../lib/sky/daylight';
 import { detailFor } from '../lib/terrain/rayWalker';
 import type { Feature, PageFrame } from './feature';
 import { FEATURES } from './features';
@@ -24,8 +24,8 @@ import type { TerrainWorker } from './worker/client';
 
 /** More pixels than this cost battery, and cannot be told apart at arm's length. */
 const MAX_PIXEL_RATIO = 2;
-/** The sky before there is any place to light it for. */
-const PLAIN_DAY = daylightFor({ bearingDeg: 180, elevationDeg: 45 });
+/** What shows until the first picture, as the page's own background does. */
+const EMPTY_SKY = [0.5, 0.7, 0.9, 1] as const;
 
 /** The page: it takes the app's messages, and draws a frame only when something has changed. */
 export class Panorama {
@@ -268,12 +268,14 @@ export class Panorama {
     gl.bindFramebuffer(gl.FRAMEBUFFER, null);
     gl.viewport(0, 0, width, height);
     const { stage } = this.scenery;
-    const daylight = stage?.daylight ?? PLAIN_DAY;
-    const horizon = horizonDeg(stage?.eye.eleM ?? 0);
-    this.sky.draw(camera, daylight, horizon);
     if (!stage) {
+      gl.clearColor(...EMPTY_SKY);
+      gl.clear(gl.COLOR_BUFFER_BIT);
       return false;
     }
+    const { daylight } = stage;
+    const horizon = horizonDeg(stage.eye.eleM);
+    this.sky.draw(camera, daylight, horizon);
     const frame: PageFrame = {
       camera,
       stage,

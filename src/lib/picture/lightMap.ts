@@ -14,9 +14,9 @@ import { TerrainCursor, zoomForCell } from '../terrain/terrainCursor';
  * the sun: one pass along a row then casts every shadow on it. Each cell has four
  * bytes: clearance over the shadow, height over the land around, and the share of ice near and far.
  */
-export const LIGHT_SIDE = 640;
+export const LIGHT_SIDE = 512;
 export const LIGHT_LEVELS = 3;
-export const LIGHT_FINEST_CELL_M = 56;
+export const LIGHT_FINEST_CELL_M = 64;
 export const LIGHT_LEVEL_RATIO = 4;
 
 /** A shadow's edge widens by this much for each metre from what casts it. */

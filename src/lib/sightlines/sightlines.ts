@@ -137,17 +137,21 @@ function climbToCrest(walker: RayWalker): number {
   return rung;
 }
 
+/** Fills in a sector of the skyline, and returns the range of its farthest point. */
 export function traceSkyline(
   walker: RayWalker,
   sector: number,
   skylineDeg: Float32Array,
-): void {
+): number {
+  let farthestM = 0;
   const profile = new Profile(walker);
   const first = sector * SKYLINE_STEPS_PER_SECTOR;
   for (let step = first; step < first + SKYLINE_STEPS_PER_SECTOR; step++) {
     profile.trace((step * 360) / skylineDeg.length);
     skylineDeg[step] = Math.atan(profile.skylineSlope) / RAD_PER_DEG;
+    farthestM = Math.max(farthestM, profile.rangesM[profile.count - 1]);
   }
+  return farthestM;
 }
 
 /** How far a summit stands over the skyline on both sides of it. */

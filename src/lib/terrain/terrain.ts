@@ -40,7 +40,8 @@ function entryKey(z: number, x: number, y: number): number {
  */
 export class Terrain {
   readonly wanted = new Set<TileEntry>();
-  /** After `tileFor`: a better tile that is on the device but not in memory. */
+  /** After `tileFor`: the finest tile that is on the device but not in memory, and the one to load first. */
+  best: TileEntry | null = null;
   better: TileEntry | null = null;
   finestZoom = RELIEF_ZOOM;
   clock = 0;
@@ -58,7 +59,7 @@ export class Terrain {
 
   /** `x` may lie beyond the 180° meridian. */
   tileFor(z: number, x: number, y: number): TerrainTile {
-    this.better = null;
+    this.best = this.better = null;
     const column = wrapTileX(x, z);
     const onMap = y >= 0 && y < 1 << z;
     for (let zoom = z; onMap && zoom >= RELIEF_ZOOM; zoom--) {
@@ -69,6 +70,7 @@ export class Terrain {
         return entry.tile;
       }
       if (entry && (!this.better || zoom === SCOUTING_ZOOM)) {
+        this.best ??= entry;
         this.better = entry;
       }
     }

@@ -24,6 +24,7 @@ export class TerrainCursor {
   /** Cells of `tile`'s zoom across the unit square. */
   cellsPerWorld = 1.5;
   better: TileEntry | null = null;
+  private best: TileEntry | null = null;
   private zoom = -1;
   private tileX = 0;
   private tileY = 0;
@@ -59,6 +60,10 @@ export class TerrainCursor {
 
   heightAt(position: LatLon, zoom: number = FINEST_ZOOM): number {
     this.moveToPlace(position, zoom);
+    // A given point needs its tile, hidden or not, so there is nothing to scout for.
+    if (this.best) {
+      this.terrain.wanted.add(this.best);
+    }
     return this.heightM();
   }
 
@@ -75,6 +80,7 @@ export class TerrainCursor {
     this.tileY = tileY;
     this.zoom = zoom;
     this.tile = this.terrain.tileFor(zoom, tileX, tileY);
+    this.best = this.terrain.best;
     this.better = this.terrain.better;
     this.betterIsWanted = false;
     const up = zoom - this.tile.z;

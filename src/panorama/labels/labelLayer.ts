@@ -1,4 +1,4 @@
-import type { Camera, ScreenPoint } from '../../lib/camera/look';
+import type { Camera, ScreenPoint, ScreenRect } from '../../lib/camera/look';
 import { unproject } from '../../lib/camera/projection';
 import type { GeoPoint } from '../../lib/geodesy/earth';
 import type { ShownLabel } from '../../lib/labels/arrange';
@@ -141,18 +141,27 @@ export class LabelLayer {
     });
   }
 
+  /** Of everything drawn in the last frame, compass badges included. */
+  boxesOnScreen(): ScreenRect[] {
+    return this.placed().map(({ box }) => box);
+  }
+
   private targets(): (Target & { label: ShownLabel })[] {
+    return this.placed().filter(
+      ({ label }) => label.subject.role !== 'compass',
+    );
+  }
+
+  private placed(): (Target & { label: ShownLabel })[] {
     if (!this.drawn) {
       return [];
     }
     const room = new Room(this.drawn.camera, []);
-    return this.drawn.labels
-      .filter(({ subject }) => subject.role !== 'compass')
-      .map(label => ({
-        label,
-        box: room.bounds(label.dot, label.box),
-        dot: room.turned(label.dot),
-      }));
+    return this.drawn.labels.map(label => ({
+      label,
+      box: room.bounds(label.dot, label.box),
+      dot: room.turned(label.dot),
+    }));
   }
 
   private paint(

@@ -1,4 +1,3 @@
-#version 300 es
 // Rectangles are x, y, width and height in pixels, from the top left.
 layout(location = 0) in vec4 onScreen;
 layout(location = 1) in vec4 inAtlas;

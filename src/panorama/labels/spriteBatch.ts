@@ -1,6 +1,7 @@
-import { createProgramInfo, setUniforms, type ProgramInfo } from 'twgl.js';
+import { setUniforms, type ProgramInfo } from 'twgl.js';
 import type { ScreenRect } from '../../lib/camera/look';
 import { RAD_PER_DEG } from '../../lib/geodesy/earth';
+import { compile } from '../gl';
 import fragmentShader from './sprite.frag.glsl';
 import vertexShader from './sprite.vert.glsl';
 import { ATLAS_HEIGHT_PX, ATLAS_WIDTH_PX, type Sprite } from './spriteAtlas';
@@ -20,7 +21,7 @@ export class SpriteBatch {
   private readonly quads: number[] = [];
 
   constructor(private readonly gl: WebGL2RenderingContext) {
-    this.program = createProgramInfo(gl, [vertexShader, fragmentShader]);
+    this.program = compile(gl, vertexShader, fragmentShader);
     this.vertexArray = gl.createVertexArray();
     this.buffer = gl.createBuffer();
     gl.bindVertexArray(this.vertexArray);

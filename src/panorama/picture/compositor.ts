@@ -36,11 +36,10 @@ export class Compositor {
     gl.bindVertexArray(this.vertexArray);
     gl.bindBuffer(gl.ARRAY_BUFFER, this.cornerBuffer);
     gl.bindBuffer(gl.ELEMENT_ARRAY_BUFFER, gl.createBuffer());
-    for (const [name, size, offset] of [
-      ['clipPosition', 3, 0],
-      ['texturePosition', 2, 3],
-    ] as const) {
-      const location = gl.getAttribLocation(this.program.program, name);
+    for (const [location, size, offset] of [
+      [0, 3, 0],
+      [1, 2, 3],
+    ]) {
       gl.enableVertexAttribArray(location);
       gl.vertexAttribPointer(
         location,

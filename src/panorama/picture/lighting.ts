@@ -3,7 +3,7 @@ import type { TerrainWorker } from '../worker/client';
 import type { Stage } from './stage';
 import type { TerrainShader } from './terrainShader';
 
-/** The light map's finest level reaches 18 km, so it serves eyes this far from its centre. */
+/** The light map's finest level reaches 16 km, so it serves eyes this far from its centre. */
 const SERVES_STANDING_M = 2500;
 const SERVES_MOVING_M = 8000;
 
@@ -39,6 +39,7 @@ export class Lighting {
     const map = this.worker.call('light', stage.eye, stage.daylight.sun);
     if (noise) {
       this.shader.enrich(await noise);
+      this.shader.warmUp();
     }
     this.shader.setLightMap(await map);
     this.lit = stage;

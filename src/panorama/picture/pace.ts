@@ -8,7 +8,7 @@ const MOST_PIXELS = 900_000;
 
 /** Fits the work of a frame to the device, from how long the last ones took. */
 export class Pace {
-  glimpsePixels = 200_000;
+  glimpsePixels = FEWEST_PIXELS;
   private patches = 1;
   private frameAtMs = 0;
   private glimpseAtMs = 0;

@@ -1,8 +1,8 @@
 import { PATCH_PX } from '../../lib/picture/patchGrid';
 import { newPicture, type Gl } from '../gl';
 
-/** 256 KB each. Enough for two screenfuls, as a finer one replaces another, and the coarse ring. */
-const CAPACITY = 256;
+/** 256 KB each. Enough for a whole turn at ordinary zoom, and the coarse ring. */
+const CAPACITY = 320;
 
 export interface Patch {
   texture: WebGLTexture;

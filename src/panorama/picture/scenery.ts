@@ -246,7 +246,7 @@ export class Scenery {
         this.ring = new Sheet(this.pool, stage, RING);
       }
       const ahead = [1.5, 0.5, 0]
-        .map(screens => grown(view, screens, screens / 10))
+        .map(screens => grown(view, screens, 0))
         .find(rect => spotsIn(sheet.plan.strips, rect).length <= PATCHES_AHEAD);
       wishes.push([this.ring, ALL_ROUND], [sheet, ahead ?? view]);
     }

@@ -22,7 +22,7 @@ import { HUMMOCKS } from '../../lib/picture/hummocks';
 import { NOISE_CELLS, NOISE_SIDE } from '../../lib/picture/noise';
 import { SURFACE_SLOTS } from '../../lib/picture/surface';
 import { skyColour, toLinear } from '../../lib/sky/daylight';
-import { compile, newTexture, type Gl } from '../gl';
+import { compile, newPicture, newTexture, type Gl } from '../gl';
 import cover from '../shaders/cover.glsl';
 import detail from '../shaders/detail.glsl';
 import dither from '../shaders/dither.glsl';
@@ -205,10 +205,6 @@ export class TerrainShader {
         rect.bottom + rowDeg / 2,
       ]),
       angleStep: inRadians([(rect.right - rect.left) / columns, rowDeg]),
-      depthMap: this.depthMap,
-      surfaces: this.surfaces,
-      lightMap: this.lightMap,
-      noiseTexture: this.noiseTexture,
     };
   }
 
@@ -232,9 +228,21 @@ export class TerrainShader {
     setUniforms(this.program, {
       ...this.uniforms,
       ...(this.frame && this.drape?.uniforms(this.frame)),
+      depthMap: this.depthMap,
+      surfaces: this.surfaces,
+      lightMap: this.lightMap,
+      noiseTexture: this.noiseTexture,
       firstRow,
     });
     gl.drawArrays(gl.TRIANGLES, 0, 3);
+  }
+
+  /** Drivers finish compiling at the first draw: this has them do it while the worker is busy. */
+  warmUp(): void {
+    const pixel = newPicture(this.gl, 1, 1);
+    this.shade(pixel, 1, 1, 0);
+    this.gl.deleteTexture(pixel);
+    this.gl.flush();
   }
 
   private build(): ProgramInfo {

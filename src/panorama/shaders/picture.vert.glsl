@@ -1,5 +1,5 @@
-in vec3 clipPosition;
-in vec2 texturePosition;
+layout(location = 0) in vec3 clipPosition;
+layout(location = 1) in vec2 texturePosition;
 out vec2 at;
 
 void main() {

@@ -45,7 +45,7 @@ function domeTriangles(): number[] {
 export class SkyDome {
   private readonly program: ProgramInfo;
   private readonly buffers: BufferInfo;
-  private readonly vertices: VertexArrayInfo;
+  private vertices: VertexArrayInfo | null = null;
   private daylight: Daylight | null = null;
   private horizonDeg = 0;
 
@@ -57,7 +57,6 @@ export class SkyDome {
       colour: { numComponents: 3, data: corners },
       indices: domeTriangles(),
     });
-    this.vertices = createVertexArrayInfo(gl, this.program, this.buffers);
   }
 
   draw(camera: Camera, daylight: Daylight, horizonDeg: number): void {
@@ -68,6 +67,7 @@ export class SkyDome {
     ) {
       this.paint(daylight, horizonDeg);
     }
+    this.vertices ??= createVertexArrayInfo(gl, this.program, this.buffers);
     gl.useProgram(this.program.program);
     setUniforms(this.program, { toClip: clipMatrix(camera) });
     gl.bindVertexArray(this.vertices.vertexArrayObject ?? null);
