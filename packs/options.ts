@@ -11,7 +11,7 @@ import { ELEVATION_SERVICES } from './openData';
 const AROUND_M = 10_000;
 
 export function parsePosition(text: string): LatLon {
-  const position = parseCoordinates(text);
+  const position = parseCoordinates(text, 'en');
   if (!position || Math.abs(position.lat) > MAX_LAT) {
     throw new InvalidArgumentError(
       'Give the latitude (to ±85) and then the longitude (to ±180), like -32.65,-70.01.',

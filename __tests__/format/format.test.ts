@@ -33,7 +33,7 @@ it.each([
   [-32.65, -70.01, '32.6500° S, 70.0100° W'],
   [-0.00001, -0.00001, '0.0000° N, 0.0000° E'],
 ])('writes the position %d, %d', (lat, lon, text) => {
-  expect(formatCoordinates({ lat, lon })).toBe(text);
+  expect(formatCoordinates({ lat, lon }, 'en')).toBe(text);
 });
 
 it.each([

@@ -94,7 +94,7 @@ describe('parseCoordinates', () => {
     ['7.75E 45.5S', -45.5, 7.75],
     ["45°30′00″N 7°45'E", 45.5, 7.75],
   ])('reads %s', (text, lat, lon) =>
-    expect(parseCoordinates(text)).toEqual({ lat, lon }),
+    expect(parseCoordinates(text, 'en')).toEqual({ lat, lon }),
   );
 
   test.each([
@@ -107,14 +107,17 @@ describe('parseCoordinates', () => {
     "45°61' 7°",
     'K2',
     '',
-  ])('refuses "%s"', text => expect(parseCoordinates(text)).toBeNull());
+  ])('refuses "%s"', text => expect(parseCoordinates(text, 'en')).toBeNull());
 
   test('reads back what the 3D View shows', () => {
     const degrees = (limit: number) =>
       fc.double({ min: -limit, max: limit, noNaN: true });
     fc.assert(
       fc.property(degrees(90), degrees(180), (lat, lon) => {
-        const read = parseCoordinates(formatCoordinates({ lat, lon }))!;
+        const read = parseCoordinates(
+          formatCoordinates({ lat, lon }, 'en'),
+          'en',
+        )!;
         expect(Math.hypot(read.lat - lat, read.lon - lon)).toBeLessThan(1e-4);
       }),
     );

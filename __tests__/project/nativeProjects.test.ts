@@ -9,12 +9,18 @@ import xcode from 'xcode';
 import app from '../../app.json';
 import { dependencies, version } from '../../package.json';
 import { fromRoot } from '../../scripts/paths';
+import { i18n } from '../../src/locales';
 import { HEADING_FONT } from '../../src/styles/tokens';
 
 const APP_ID = 'app.mountainmap.offline';
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 const RESOURCES = 'android/app/src/main/res';
 const INFO_PLIST = 'ios/MountainMap/Info.plist';
+
+/** Both systems name Chinese by its script. */
+const LANGUAGES = Object.keys(i18n.store.data)
+  .map(tag => (tag === 'zh' ? 'zh-Hans' : tag))
+  .sort();
 
 const read = (file: string) => readFileSync(fromRoot(file), 'utf8');
 
@@ -142,14 +148,30 @@ describe('iOS', () => {
     Object.values(objects[kind]).filter(object => typeof object === 'object');
   const unquoted = (text: string) => text.replaceAll('"', '');
   const filesOf = (phase: string) =>
-    all(phase)[0].files.map(({ value }) =>
-      path.posix.join(
-        'ios',
-        unquoted(
-          objects.PBXFileReference[objects.PBXBuildFile[value].fileRef].path,
+    all(phase)[0].files.flatMap(({ value }) => {
+      const { fileRef } = objects.PBXBuildFile[value];
+      const variants = objects.PBXVariantGroup[fileRef]?.children ?? [
+        { value: fileRef },
+      ];
+      return variants.map(variant =>
+        path.posix.join(
+          'ios',
+          unquoted(objects.PBXFileReference[variant.value].path),
         ),
-      ),
-    );
+      );
+    });
+
+  it('ships every permission text in every language', () => {
+    const keys = [
+      'PreciseViewpoint',
+      ...captures(read(INFO_PLIST), /<key>(\w+UsageDescription)</g),
+    ];
+    for (const language of LANGUAGES) {
+      const file = `ios/MountainMap/${language}.lproj/InfoPlist.strings`;
+      expect(filesOf('PBXResourcesBuildPhase')).toContain(file);
+      expect(captures(read(file), /^"(\w+)" = "[^"]+";$/gm)).toEqual(keys);
+    }
+  });
 
   it('compiles every Swift file', () => {
     expect(filesOf('PBXSourcesBuildPhase').sort()).toEqual(
@@ -236,19 +258,13 @@ describe('both projects', () => {
   });
 
   it('declare every language that the app has', () => {
-    const languages = readdirSync(fromRoot('src/locales'), {
-      withFileTypes: true,
-    })
-      .filter(entry => entry.isDirectory())
-      .map(entry => entry.name)
-      .sort();
-    expect(plistTexts('CFBundleLocalizations').sort()).toEqual(languages);
+    expect(plistTexts('CFBundleLocalizations').sort()).toEqual(LANGUAGES);
     expect(
       captures(
         read(`${RESOURCES}/xml/locale_config.xml`),
         /name="([\w-]+)"/g,
       ).sort(),
-    ).toEqual(languages);
+    ).toEqual(LANGUAGES);
   });
 
   it('link every library that has native code', () => {

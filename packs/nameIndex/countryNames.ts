@@ -13,12 +13,11 @@ function countryNamesIn(language: string): Record<string, string | undefined> {
 
 /** Hermes has no `Intl.DisplayNames`, so Node's names are stored for each of the app's languages. */
 export async function writeCountryNames(): Promise<void> {
-  const entries = await readdir(path.join(SRC_DIR, 'locales'), {
-    withFileTypes: true,
-  });
-  const table = entries
-    .filter(entry => entry.isDirectory())
-    .map(({ name }) => [name, countryNamesIn(name)]);
+  const files = await readdir(path.join(SRC_DIR, 'locales'));
+  const translated = files
+    .filter(file => file.endsWith('.json'))
+    .map(file => path.basename(file, '.json'));
+  const table = ['en', ...translated].map(tag => [tag, countryNamesIn(tag)]);
   await mkdir(path.join(SRC_DIR, 'generated'), { recursive: true });
   await writeFile(
     path.join(SRC_DIR, 'generated/countryNames.json'),

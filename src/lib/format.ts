@@ -1,4 +1,5 @@
 import type { LatLon } from './geodesy/earth';
+import { notationOf } from './notation';
 import { FEET_PER_METRE, MILES_PER_KM, type Units } from './units';
 
 /** Building a formatter costs as much as hundreds of uses. */
@@ -31,9 +32,10 @@ export function formatHeight(
   units: Units,
   language: string,
 ): string {
+  const { lengths } = notationOf(language);
   return units === 'metric'
-    ? `${formatNumber(eleM, language)} m`
-    : `${formatNumber(eleM * FEET_PER_METRE, language)} ft`;
+    ? `${formatNumber(eleM, language)} ${lengths.m}`
+    : `${formatNumber(eleM * FEET_PER_METRE, language)} ${lengths.ft}`;
 }
 
 /** "8 m", "2.4 km" or "37 km"; "26 ft", "1.5 mi" or "23 mi". */
@@ -46,28 +48,43 @@ export function formatDistance(
   if (Math.round(metric ? lengthM : lengthM * FEET_PER_METRE) < 1000) {
     return formatHeight(lengthM, units, language);
   }
+  const { lengths } = notationOf(language);
   const lengthKm = lengthM / 1000;
   return metric
-    ? `${formatRoughly(lengthKm, language)} km`
-    : `${formatRoughly(lengthKm * MILES_PER_KM, language)} mi`;
+    ? `${formatRoughly(lengthKm, language)} ${lengths.km}`
+    : `${formatRoughly(lengthKm * MILES_PER_KM, language)} ${lengths.mi}`;
 }
 
-function formatDegrees(deg: number, plus: string, minus: string): string {
+function formatDegrees(
+  deg: number,
+  plus: 'N' | 'E',
+  minus: 'S' | 'W',
+  language: string,
+): string {
+  const { hemispheres, hemisphereFirst } = notationOf(language);
   const digits = Math.abs(deg).toFixed(4);
-  return `${digits}° ${deg < 0 && Number(digits) > 0 ? minus : plus}`;
+  const side = hemispheres[deg < 0 && Number(digits) > 0 ? minus : plus];
+  // The digits stay Western in every language, so that Search reads them back.
+  const hasComma = formatNumber(0.5, language, 1).includes(',');
+  const angle = `${hasComma ? digits.replace('.', ',') : digits}°`;
+  return hemisphereFirst ? `${side} ${angle}` : `${angle} ${side}`;
 }
 
-/** "45.9835° N, 7.7845° E" in every language, as maps and rescuers read it. */
-export function formatCoordinates({ lat, lon }: LatLon): string {
-  return `${formatDegrees(lat, 'N', 'S')}, ${formatDegrees(lon, 'E', 'W')}`;
+/** "45.9835° N, 7.7845° E", or "45,9835° N, 7,7845° O" in German. */
+export function formatCoordinates(
+  { lat, lon }: LatLon,
+  language: string,
+): string {
+  return `${formatDegrees(lat, 'N', 'S', language)}, ${formatDegrees(lon, 'E', 'W', language)}`;
 }
 
 /** "640 kB", "4.2 MB" or "18 MB": powers of 1000, as both phone systems count. */
 export function formatBytes(bytes: number, language: string): string {
+  const { sizes } = notationOf(language);
   if (Math.ceil(bytes / 1e3) < 1000) {
-    return `${formatNumber(Math.ceil(bytes / 1e3), language)} kB`;
+    return `${formatNumber(Math.ceil(bytes / 1e3), language)} ${sizes.kB}`;
   }
   return Math.round(bytes / 1e6) < 1000
-    ? `${formatRoughly(bytes / 1e6, language)} MB`
-    : `${formatRoughly(bytes / 1e9, language)} GB`;
+    ? `${formatRoughly(bytes / 1e6, language)} ${sizes.MB}`
+    : `${formatRoughly(bytes / 1e9, language)} ${sizes.GB}`;
 }

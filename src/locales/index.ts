@@ -2,7 +2,16 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { baseLanguage } from '../lib/notation';
+import de from './de.json';
 import { en } from './en';
+import es from './es.json';
+import fr from './fr.json';
+import it from './it.json';
+import nb from './nb.json';
+import pl from './pl.json';
+import pt from './pt.json';
+import sl from './sl.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -14,9 +23,9 @@ declare module 'i18next' {
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
-  resources: { en },
+  resources: { en, de, es, fr, it, nb, pl, pt, sl },
   lng: 'en',
-  fallbackLng: 'en',
+  fallbackLng: tag => [baseLanguage(tag ?? 'en'), 'en'],
   defaultNS: 'common',
   initAsync: false,
   // Texts go into Text elements, never into markup.

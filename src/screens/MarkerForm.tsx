@@ -84,7 +84,7 @@ function MarkerFields({ original, isNew }: MarkerFieldsProps): ReactElement {
       />
       <ColourChoice colour={colour} onChange={setColour} />
       <AppText selectable variant="note" tone="secondary">
-        {formatCoordinates(original)}
+        {formatCoordinates(original, language)}
         {original.eleM !== null &&
           ` · ${formatHeight(original.eleM, units, language)}`}
       </AppText>

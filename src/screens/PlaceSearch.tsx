@@ -84,7 +84,7 @@ export function PlaceSearch(): ReactElement {
   }
 
   function tapMap(point: LatLon): void {
-    const title = formatCoordinates(point);
+    const title = formatCoordinates(point, language);
     select({ title, viewpoint: standingAt(point), isInView: false });
   }
 
@@ -96,9 +96,9 @@ export function PlaceSearch(): ReactElement {
   }
 
   function results(): ReactElement {
-    const point = parseCoordinates(query);
+    const point = parseCoordinates(query, language);
     if (point) {
-      const title = formatCoordinates(point);
+      const title = formatCoordinates(point, language);
       return (
         <ListRow
           testID="search-result"

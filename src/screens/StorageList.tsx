@@ -92,7 +92,7 @@ export function StorageList(): ReactElement {
               remove(
                 [area],
                 t('storage.confirmOne', {
-                  area: areaTitle(t, area.id, area.name),
+                  area: areaTitle(t, area.id, area.name, language),
                 }),
               )
             }

@@ -9,7 +9,10 @@ export function areaTitle(
   t: TFunction<'map'>,
   id: AreaId,
   name: string | null,
+  language: string,
 ): string {
-  const place = name ? nameParts(name)[0] : formatCoordinates(areaCentre(id));
+  const place = name
+    ? nameParts(name)[0]
+    : formatCoordinates(areaCentre(id), language);
   return t('around', { place });
 }

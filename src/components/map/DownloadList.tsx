@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAreas } from '../../context/AreasContext';
+import { useSettings } from '../../context/SettingsContext';
 import type { AreaId } from '../../lib/pack/area';
 import { themed } from '../../styles/theme';
 import { space } from '../../styles/tokens';
@@ -21,6 +22,7 @@ interface DownloadListProps {
 export function DownloadList({ selected }: DownloadListProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('areas');
+  const { language } = useSettings().settings;
   const { t: tMap } = useTranslation('map');
   const unfinished = useAreas().filter(
     ({ id, status }) => status !== 'ready' && id !== selected,
@@ -31,7 +33,7 @@ export function DownloadList({ selected }: DownloadListProps): ReactElement {
         <View key={area.id} testID="download-row" style={styles.row}>
           <View style={styles.words}>
             <AppText variant="heading" numberOfLines={2}>
-              {areaTitle(tMap, area.id, area.name)}
+              {areaTitle(tMap, area.id, area.name, language)}
             </AppText>
             <StatusLines {...statusText(t, area)} />
             <DownloadProgress area={area} />

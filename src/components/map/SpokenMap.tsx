@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAreas } from '../../context/AreasContext';
 import { useUserPosition } from '../../context/LocatingContext';
+import { useSettings } from '../../context/SettingsContext';
 import { formatCoordinates } from '../../lib/format';
 import { areaTitle } from '../areas/areaTitle';
 
 /** Tells screen readers what the map draws: the user's position and the striped areas. */
 export function SpokenMap(): ReactElement {
   const { t } = useTranslation('map');
+  const { language } = useSettings().settings;
   const user = useUserPosition();
   const striped = useAreas().filter(area => area.status === 'ready');
   const line = (key: string, testID: string, label: string): ReactElement => (
@@ -28,13 +30,15 @@ export function SpokenMap(): ReactElement {
         line(
           'user',
           'map-user',
-          t('spoken.user', { position: formatCoordinates(user) }),
+          t('spoken.user', { position: formatCoordinates(user, language) }),
         )}
       {striped.map(area =>
         line(
           area.id,
           'striped-area',
-          t('spoken.striped', { area: areaTitle(t, area.id, area.name) }),
+          t('spoken.striped', {
+            area: areaTitle(t, area.id, area.name, language),
+          }),
         ),
       )}
     </View>

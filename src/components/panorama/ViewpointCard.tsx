@@ -44,7 +44,7 @@ export function ViewpointCard({
   )?.icon;
   const Chevron = menuOpen ? ChevronDown : ChevronUp;
 
-  const coordinates = formatCoordinates(viewpoint);
+  const coordinates = formatCoordinates(viewpoint, language);
   // The world relief's cells are kilometres wide.
   const isGuess = standpoint?.rough && viewpoint.height.kind !== 'altitude';
   const elevation =

@@ -70,7 +70,7 @@ export function PathRow({ item }: PathRowProps): ReactElement {
       title={name}
       detail={
         isMarker(item)
-          ? formatCoordinates(item)
+          ? formatCoordinates(item, language)
           : t('trackDetail', {
               distance: formatDistance(item.distanceM, units, language),
               ascent: formatHeight(item.ascentM, units, language),

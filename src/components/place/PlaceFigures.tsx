@@ -43,7 +43,7 @@ export function PlaceFigures({ place }: PlaceFiguresProps): ReactElement {
         point: t(`view:compass.${point}`),
       }),
     ],
-    ['coordinates', formatCoordinates(place)],
+    ['coordinates', formatCoordinates(place, language)],
   ] as const;
   return (
     <View style={styles.figures}>

@@ -22,7 +22,7 @@ export function PointMenu({ point, onClosed }: PointMenuProps): ReactElement {
     <BottomSheet
       testID="point-menu"
       title={formatHeight(point.eleM, units, language)}
-      subtitle={formatCoordinates(point)}
+      subtitle={formatCoordinates(point, language)}
       onClosed={onClosed}
     >
       {actions.map(({ id, icon, label, onPress }) => (

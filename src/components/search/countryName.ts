@@ -1,12 +1,11 @@
 import countryNames from '../../generated/countryNames.json';
+import { baseLanguage } from '../../lib/notation';
 
 const BY_LANGUAGE: Partial<Record<string, Record<string, string>>> =
   countryNames;
 
 /** In English where the app lacks the language; empty where the country is unknown. */
 export function countryName(countryCode: string, language: string): string {
-  const subtags = language.split('-');
-  const tags = [subtags.slice(0, 2).join('-'), subtags[0], 'en'];
-  const names = tags.map(tag => BY_LANGUAGE[tag]).find(Boolean);
+  const names = BY_LANGUAGE[baseLanguage(language)] ?? BY_LANGUAGE.en;
   return names?.[countryCode] ?? countryCode;
 }

@@ -29,7 +29,7 @@ export function StoredArea({
   const { t: tAreas } = useTranslation('areas');
   const { palette } = useTheme();
   const { language } = useSettings().settings;
-  const title = areaTitle(t, area.id, area.name);
+  const title = areaTitle(t, area.id, area.name, language);
   const size = formatBytes(area.bytesDone, language);
   const own = formatBytes(freeableBytes, language);
   const facts = [

@@ -1,3 +1,4 @@
+import { baseLanguage } from '../notation';
 import type { Place } from '../place';
 import { nameParts } from './compoundName';
 import { foldName } from './foldName';
@@ -63,7 +64,10 @@ function nameForReader(
   language: string,
 ): string {
   const subtags = language.split('-');
-  const translated = translation(names, subtags);
+  // Map data tags most Norwegian names `no`, where phones say `nb`.
+  const translated =
+    translation(names, subtags) ??
+    (baseLanguage(language) === 'nb' ? (names.nb ?? names.no) : undefined);
   const parts = nameParts(name);
   if (translated) {
     // Some translations are only the local name typed carelessly: "monch".

@@ -1,4 +1,5 @@
 import type { LatLon } from '../geodesy/earth';
+import { notationOf } from '../notation';
 
 const NUMBER = String.raw`\d{1,3}(?:\.\d+)?`;
 /** Degrees, then minutes and seconds if they carry their marks. */
@@ -11,9 +12,16 @@ const LETTERS_BEFORE = /^([NSEW])\s*([^NSEW]+?)[\s,;]*([NSEW])\s*([^NSEW]+)$/;
 /** "45,98 7,78" and "45,98, 7,78": a space shows which comma divides. */
 const DECIMAL_COMMAS = /^([^,.]*\d),(\d[^,.]*?)[,;]?\s+([^,.]*\d),(\d[^,.]*)$/;
 
-function normalise(text: string): string {
-  return text
-    .toUpperCase()
+/** "O" is east in German and west in French, so only the reader's own letters are understood beside N, S, E and W. */
+function withInternationalLetters(text: string, language: string): string {
+  return Object.entries(notationOf(language).hemispheres).reduce(
+    (rewritten, [letter, own]) => rewritten.replace(own, letter),
+    text,
+  );
+}
+
+function normalise(text: string, language: string): string {
+  return withInternationalLetters(text.toUpperCase(), language)
     .replace(/[()]/g, '')
     .replace(/[−–]/g, '-')
     .replace(/º/g, '°')
@@ -42,8 +50,11 @@ function degreesOf([
  * A position as people type or paste it: "45.9835, 7.7845", "45.9835° N, 7.7845° E"
  * or 45°59'01"N 7°47'04"E. Latitude comes first unless letters say otherwise.
  */
-export function parseCoordinates(text: string): LatLon | null {
-  const match = LETTERS_AFTER.exec(normalise(text));
+export function parseCoordinates(
+  text: string,
+  language: string,
+): LatLon | null {
+  const match = LETTERS_AFTER.exec(normalise(text, language));
   if (!match) {
     return null;
   }
