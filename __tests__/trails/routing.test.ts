@@ -122,7 +122,8 @@ test('needs the chunk in the middle, and reports one that is damaged', async () 
     trail([...ends]),
   );
   const middle = Object.keys(catalogue)[1];
-  const { [middle]: _, ...others } = catalogue;
+  const others = { ...catalogue };
+  delete others[middle];
   store.setCatalogue(others);
   expect(await findWay(store, ...ends)).toBe('notConnected');
   store.setCatalogue(catalogue);

@@ -36,6 +36,8 @@ const GRADE_WEIGHTS: Partial<Record<Grade, number>> = {
 /** The search gives up here, which bounds its time and memory. */
 const HIGHEST_COST = 4 * LONGEST_SPAN_M;
 
+const BACKWARD_EVERY = 10;
+
 export function costOf({ way, lengthM }: Edge): number {
   return lengthM * KIND_WEIGHTS[way.kind] * (GRADE_WEIGHTS[way.grade] ?? 1);
 }
@@ -149,7 +151,7 @@ function wayBack(last: Step): Edge[] {
 
 /**
  * The cheapest edges from the node nearest one point to the node nearest another, each
- * turned the way it is walked. Searches from both ends take turns, so an end on an
+ * turned the way it is walked. A slower search runs back from the goal, so a goal on an
  * island of trails is found out without crossing the mainland.
  */
 export async function findWay(
@@ -175,10 +177,11 @@ export async function findWay(
     return [edgeAlong(start.edge.way, [first])];
   }
   const links = indexByEnds(linksTo(start, goal));
-  const searches = [new Search(first, last), new Search(last, first)];
+  const forward = new Search(first, last);
+  const backward = new Search(last, first);
   const tiles = new Map<number, TrailTile | null>();
-  for (let turn = 0; ; turn = 1 - turn) {
-    const search = searches[turn];
+  for (let turn = 1; ; turn++) {
+    const search = turn % BACKWARD_EVERY === 0 ? backward : forward;
     const step = search.next();
     if (!step || step.estimate > HIGHEST_COST) {
       return 'notConnected';

@@ -66,10 +66,7 @@ export class TrailLayer implements Feature {
       signage?.stretches.length &&
       separationM(signage.eye, frame.eye) < SAME_SPOT_M
     ) {
-      const { labels } = parts;
-      const taken = [...labels.onScreen(), ...labels.pinsOnScreen()].map(
-        ({ box }) => box,
-      );
+      const taken = parts.labels.boxesOnScreen();
       this.painter ??= new SignPainter(parts.gl);
       this.painter.draw(signage, frame, this.fontScale, taken);
     }
