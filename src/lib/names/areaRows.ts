@@ -1,6 +1,6 @@
 import { clamp } from '../maths';
 import { NAMES_ZOOM, parseChunkKey, type ChunkKey } from '../pack/chunkKey';
-import { decodePlaces } from '../pack/placesCodec';
+import type { Place } from '../place';
 import { toPlaceRow } from './indexFormat';
 import { keyRowsOf } from './keyRows';
 
@@ -26,9 +26,9 @@ export function slotOf(key: ChunkKey): number {
 }
 
 /** Too slow for the app's own thread: a chunk holds thousands of places. */
-export function rowBatchesOf(key: ChunkKey, chunk: Uint8Array): RowBatch[] {
+export function rowBatchesOf(key: ChunkKey, places: Place[]): RowBatch[] {
   const slot = slotOf(key);
-  const ranked = decodePlaces(chunk).map((place, index) => {
+  const ranked = places.map((place, index) => {
     const row = toPlaceRow(place);
     const obscurity =
       MOST_CENTI_IMPORTANCE -

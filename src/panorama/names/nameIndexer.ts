@@ -1,5 +1,6 @@
 import { toByteArray } from 'base64-js';
 import { rowBatchesOf } from '../../lib/names/areaRows';
+import { decodePlaces } from '../../lib/pack/placesCodec';
 import type { Feature, PageParts } from '../feature';
 import type { ToPage } from '../messages';
 
@@ -13,9 +14,10 @@ export class NameIndexer implements Feature {
     }
     let problem: string | null = null;
     try {
-      rowBatchesOf(message.key, toByteArray(message.base64)).forEach(batch =>
-        this.parts.toApp({ type: 'nameRows', batch }),
-      );
+      rowBatchesOf(
+        message.key,
+        decodePlaces(toByteArray(message.base64)),
+      ).forEach(batch => this.parts.toApp({ type: 'nameRows', batch }));
     } catch (error) {
       problem = String(error);
     }
