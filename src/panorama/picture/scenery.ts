@@ -47,6 +47,9 @@ interface Fade {
 
 const PATCHES_ON_SCREEN = 100;
 const PATCHES_AHEAD = 200;
+/** A viewer who has looked half way round gets the rest of the circle, if it fits. */
+const STRIPS_KEPT_ALL_ROUND = 56;
+const PATCHES_ALL_ROUND = 280;
 const RUNS_AT_ONCE = 2;
 const FADE_MS = 240;
 const GLIMPSED = { ...STANDARD, samplesPerCell: 0.6, nearStep: 0.035 };
@@ -249,6 +252,14 @@ export class Scenery {
         .map(screens => grown(view, screens, 0))
         .find(rect => spotsIn(sheet.plan.strips, rect).length <= PATCHES_AHEAD);
       wishes.push([this.ring, ALL_ROUND], [sheet, ahead ?? view]);
+      const { strips } = sheet.plan;
+      if (
+        strips <= STRIPS_KEPT_ALL_ROUND &&
+        sheet.stripsSeen > strips / 2 &&
+        sheet.size < PATCHES_ALL_ROUND
+      ) {
+        wishes.push([sheet, grown(view, Infinity, 0)]);
+      }
     }
     for (const [wished, region] of wishes) {
       while (darkroom.runsUnderWay < RUNS_AT_ONCE) {

@@ -50,6 +50,15 @@ export class Sheet implements Picture {
     readonly plan: SheetPlan,
   ) {}
 
+  get size(): number {
+    return this.patches.size;
+  }
+
+  /** How many strips have been shaded up to the sky. */
+  get stripsSeen(): number {
+    return this.skyRows.size;
+  }
+
   cover(region: AngleRect, pieces: Piece[]): AngleRect[] {
     const { strips } = this.plan;
     const sideDeg = 360 / strips;

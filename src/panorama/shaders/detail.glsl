@@ -1,6 +1,8 @@
 // Invented detail, finer than the data. It changes shading only, never shape.
 
 uniform highp sampler2D noiseTexture;
+// Never set. Loops that start from it are not unrolled, which saves most of the compile time.
+uniform int zero;
 
 struct Detail {
   // Noise in bands of wavelength, each about -1 to 1.
@@ -51,7 +53,7 @@ void addOctaves(inout Detail detail, Ground ground, float footprintM) {
   mat2 axes = mat2(1.0);
   float sizeM = 420.0;
   float levelM = ground.heightM + dot(ground.position, vec2(0.11, -0.07));
-  for (int octave = 0; octave < 11; octave++) {
+  for (int octave = zero; octave < 11; octave++) {
     float weight = resolved(sizeM, footprintM);
     if (weight <= 0.0) {
       break;
@@ -79,7 +81,7 @@ void addHummocks(inout Detail detail, Ground ground) {
     * ramp(HUMMOCKS_noneBeyondM, HUMMOCKS_fullWithinM, ground.rangeM) * (1.0 - ground.ice - ground.water);
   mat2 axes = mat2(1.0);
   float widthM = HUMMOCKS_widestM;
-  for (float octave = 0.0; octave < HUMMOCKS_octaves && share > 0.0; octave++) {
+  for (float octave = float(zero); octave < HUMMOCKS_octaves && share > 0.0; octave++) {
     float weight = share * ramp(HUMMOCKS_tooSmall, HUMMOCKS_largeEnough, widthM / ground.rangeM);
     vec4 noise = noiseAt(axes * ground.position / widthM);
     float depth = sqrt(noise.x * noise.x + 0.005);
@@ -97,7 +99,7 @@ vec2 meetMound(Ground ground, float spacingM, float tallM, float smallest, vec2 
   vec2 outward = normalize(ground.view.xy);
   float descent = dot(ground.rise, outward) - ground.view.z / length(ground.view.xy);
   vec2 back = -outward * min(tallM / max(descent, 0.02), 6.0 * spacingM);
-  for (int probe = STEPS; probe > 0; probe--) {
+  for (int probe = STEPS + zero; probe > 0; probe--) {
     float level = (float(probe) - 0.5) / float(STEPS);
     vec2 cell = (ground.position + back * level) / spacingM;
     float mound = noiseAt(cell).w;
@@ -124,7 +126,7 @@ void addRibs(inout Detail detail, Ground ground) {
   vec2 position = ground.position + vec2(detail.broad, 0.6 * detail.medium) * 20.0;
   float sizeM = 400.0;
   float share = 1.0;
-  for (int octave = 0; octave < 5; octave++) {
+  for (int octave = zero; octave < 5; octave++) {
     float weight = strength * resolved(0.6 * sizeM, ground.pixelM) * ramp(2.0, 6.0, ground.rangeM / sizeM);
     // Small gullies run down the flanks of the larger ones, so they branch.
     vec2 fallLine = ground.rise + 0.45 * detail.ribRise + 1e-4;

@@ -51,7 +51,7 @@ void main() {
 
   // A pixel on a crest is shaded twice: what lies behind, then the crest as the pixel below sees it.
   int layers = crestShare > 0.0 ? 2 : 1;
-  for (int layer = 0; layer < layers; layer++) {
+  for (int layer = zero; layer < layers; layer++) {
     bool nearest = layer == layers - 1;
     if (layer == 1) {
       seen = texelFetch(depthMap, ivec2(max(at.x - 1, 0), at.y), 0);
