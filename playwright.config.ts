@@ -6,6 +6,7 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   // A folder for each run, so that runs side by side do not clear each other's.
   outputDir: (process.env.E2E_OUTPUT ??= `test-results/run-${process.pid}`),
+  snapshotPathTemplate: '{testDir}/pictures/{arg}{ext}',
   preserveOutput: 'failures-only',
   // Drawing in software takes every core there is.
   workers: 1,

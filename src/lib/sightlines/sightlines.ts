@@ -33,6 +33,10 @@ const REACH_M: Record<Place['kind'], number> = {
 /** A place this close is the one that the viewer stands on. */
 const UNDERFOOT_M = 40;
 const SHOULDER_DEG = 1;
+const FARTHEST_TOP_CELLS = 0.72;
+const NEIGHBOURS = [-1, 0, 1].flatMap(east =>
+  [-1, 0, 1].map(south => [east, south]),
+);
 
 export interface Target {
   place: Place;
@@ -76,6 +80,43 @@ function anchorOf(cursor: TerrainCursor, place: Place, zoom: number): GeoPoint {
   return { lat, lon, eleM: cursor.heightM() };
 }
 
+/** The drawn surface can crest between nodes, which shows when zoomed in. On a flank, the node stands. */
+function drawnTop(
+  cursor: TerrainCursor,
+  node: GeoPoint,
+  zoom: number,
+): GeoPoint {
+  cursor.moveToPlace(node, zoom);
+  const { x, y, cellsPerWorld } = cursor;
+  const top = { east: 0, south: 0, eleM: node.eleM };
+  for (let step = 0.4; step > 0.03; step /= 2) {
+    const { east, south } = top;
+    for (const [toEast, toSouth] of NEIGHBOURS) {
+      const tried = {
+        east: east + toEast * step,
+        south: south + toSouth * step,
+      };
+      cursor.moveTo(
+        x + tried.east / cellsPerWorld,
+        y + tried.south / cellsPerWorld,
+        zoom,
+      );
+      const eleM = cursor.heightM();
+      if (eleM > top.eleM) {
+        Object.assign(top, tried, { eleM });
+      }
+    }
+  }
+  if (Math.max(Math.abs(top.east), Math.abs(top.south)) > FARTHEST_TOP_CELLS) {
+    return node;
+  }
+  const { lat, lon } = fromMercator(
+    x + top.east / cellsPerWorld,
+    y + top.south / cellsPerWorld,
+  );
+  return { lat, lon, eleM: top.eleM };
+}
+
 export type BareSight = Omit<Sight, 'sharpness'>;
 
 /** The targets with a free line of sight. They must come in order of bearing. */
@@ -104,7 +145,8 @@ export function sightsAmong(
         continue;
       }
     }
-    const anchor = anchorOf(cursor, place, zoomAtRange(awayM, detail, eye.lat));
+    const zoom = zoomAtRange(awayM, detail, eye.lat);
+    const anchor = anchorOf(cursor, place, zoom);
     const rangeM = distanceM(eye, anchor);
     const aimM = anchor.eleM + (place.kind === 'peak' ? 0 : ROOFS_M);
     const slope = apparentSlope(eye.eleM, aimM, rangeM);
@@ -116,7 +158,11 @@ export function sightsAmong(
     if (walker.nextAbove(slope, limitM)) {
       blocker = climbToCrest(walker);
     } else {
-      sights.push({ place, anchor, distanceM: awayM });
+      sights.push({
+        place,
+        anchor: place.kind === 'peak' ? drawnTop(cursor, anchor, zoom) : anchor,
+        distanceM: awayM,
+      });
     }
   }
   return sights;
