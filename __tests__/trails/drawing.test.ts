@@ -43,15 +43,13 @@ async function strokesSeen(jobs, left = -40, right = 40) {
       strokes.subarray(first);
     if (halfWidth === 0) found.push([]);
     else
-      found
-        .at(-1)
-        .push({
-          bearingDeg: left + column / 10,
-          elevationDeg: row / 10 - 20,
-          halfWidth,
-          red,
-          opacity,
-        });
+      found.at(-1).push({
+        bearingDeg: left + column / 10,
+        elevationDeg: row / 10 - 20,
+        halfWidth,
+        red,
+        opacity,
+      });
   }
   return found.slice(0, -1);
 }
