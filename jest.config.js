@@ -28,7 +28,10 @@ const phoneProject = platform => ({
   displayName: platform,
   testMatch: PHONE_TESTS,
   haste: { ...phonePreset.haste, defaultPlatform: platform },
-  transform: { ...phonePreset.transform, '\\.mjs$': 'babel-jest' },
+  transform: {
+    '\\.(m?js|tsx?)$': '<rootDir>/__tests__/support/phoneTransform.js',
+    ...phonePreset.transform,
+  },
   transformIgnorePatterns: [
     'node_modules/(?!(@[^/]+/)?[^/]*react-native|@react-native|@react-navigation|@shopify|@op-engineering|standard-navigation|exifr|@exodus|encoding-sniffer)',
   ],

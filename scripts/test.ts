@@ -17,10 +17,14 @@ import { describeTally, sum, type Tally } from './checks/tally';
 import { runCommand } from './command';
 
 // Longest first, so that no core is left with a long step at the end.
-const SIDE_BY_SIDE = [JEST, BUNDLE, LINT, ...TYPES, FORMAT];
+const SIDE_BY_SIDE = [JEST, BUNDLE, ...TYPES];
+/** These read no generated file, so they run while those are made. */
+const BESIDE_GENERATE = [LINT, FORMAT];
 
 const groupOf = (step: Step): string => step.name.split(':')[0];
-const GROUPS = [...new Set([...SIDE_BY_SIDE, BROWSER].map(groupOf))];
+const GROUPS = [
+  ...new Set([...SIDE_BY_SIDE, ...BESIDE_GENERATE, BROWSER].map(groupOf)),
+];
 
 const [groups]: string[][] = program
   .name('npm test --')
@@ -53,8 +57,13 @@ runCommand(async () => {
       'Tests on real data need ../shared, and are skipped without it.',
     );
   }
+  const [generated, checked] = await Promise.all([
+    runStep(GENERATE, 'besideOthers'),
+    runInLanes(BESIDE_GENERATE, 1),
+  ]);
   const tallies = [
-    await runStep(GENERATE, 'alone'),
+    generated,
+    ...checked,
     ...(await runInLanes(SIDE_BY_SIDE, Math.min(availableParallelism(), 3))),
     // Alone, because drawing in software takes every core.
     ...(await runInLanes([BROWSER], 1)),

@@ -31,7 +31,7 @@ describe('captions', () => {
     [
       { elevationM: 4478, names: { ru: 'Маттерхорн' } },
       { language: 'ru' },
-      'Маттерхорн, 4\u00a0478 m',
+      'Маттерхорн, 4\u00a0478 м',
     ],
     [{ elevationM: null }, {}, 'Matterhorn, 4,412 m'],
     [{ kind: 'town', name: 'Zermatt' }, {}, 'Zermatt'],
