@@ -67,3 +67,20 @@ it('ends a pinch when a finger lifts, and starts afresh when it returns elsewher
     'pinch end 300',
   ]);
 });
+
+it('drops a long press when the moves of a drag were only late', () => {
+  const frame: (() => void)[] = [];
+  Object.assign(globalThis, { requestAnimationFrame: run => frame.push(run) });
+  const sent: string[] = [];
+  const touches = new TouchInterpreter(({ type }) => sent.push(type));
+  touches.pressBegan();
+  touches.pressHeld({ x: 100, y: 0 });
+  touches.panRecognised(pan(130, 0));
+  frame.pop()!();
+  expect(sent).toEqual(['drag']);
+
+  touches.pressBegan();
+  touches.pressHeld({ x: 100, y: 0 });
+  frame.pop()!();
+  expect(sent).toEqual(['drag', 'longPress']);
+});

@@ -9,6 +9,7 @@ import {
 import { App } from '../../src/App';
 import { CrashGuard } from '../../src/components/common/CrashGuard';
 import { savePreference } from '../../src/device/preferences';
+import { navigationRef, showView } from '../../src/navigation/routes';
 import {
   GORNERGRAT,
   standpointReport,
@@ -171,6 +172,7 @@ it('passes gestures and the zoom buttons to the page', async () => {
     { state: State.BEGAN },
     { state: State.ACTIVE, ...at },
   ]);
+  await pass(20);
   fireEvent.press(screen.getByTestId('zoom-in'));
   expect(page().take()).toMatchObject([
     { type: 'drag', phase: 'start', at },
@@ -217,6 +219,40 @@ it('keeps the one page while Search is open', async () => {
   await pass(500);
   expect(screen.queryByTestId('search-field')).toBeNull();
   expect(first.mounted).toBe(true);
+});
+
+it('opens every screen, each with status icons that suit its ground', async () => {
+  await start(AT_GORNERGRAT);
+  finishPicture();
+  const screens = {
+    Search: 'search-screen',
+    Paths: 'paths-screen',
+    MarkerForm: 'marker-form',
+    Layers: 'layers-screen',
+    TileSourceForm: 'source-form',
+    SetTime: 'set-time',
+    Settings: 'settings',
+    Storage: 'storage-screen',
+    Info: 'info',
+  };
+  expect(navigationRef.getRootState().routeNames.slice().sort()).toEqual(
+    ['View', ...Object.keys(screens)].sort(),
+  );
+  const iconStyles = () =>
+    screen.root
+      .findAll(
+        ({ type, props }) => typeof type === 'string' && props.statusBarStyle,
+      )
+      .map(({ props }) => props.statusBarStyle);
+  for (const [name, testID] of Object.entries(screens)) {
+    act(() =>
+      navigationRef.navigate(name, { position: { ...GORNERGRAT, eleM: 3103 } }),
+    );
+    await pass(50);
+    expect(screen.getByTestId(testID)).toBeOnTheScreen();
+    expect(iconStyles()).toEqual(['light', 'dark']);
+    act(showView);
+  }
 });
 
 it('names an error in rendering, and recovers', () => {

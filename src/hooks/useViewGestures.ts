@@ -62,7 +62,8 @@ function configure(input: InputQueue): Configs {
       testID: 'view-long-press',
       maxDistance: SLOP_PT,
       minDuration: LONG_PRESS_MS,
-      onActivate: ({ x, y }) => input.push({ type: 'longPress', at: { x, y } }),
+      onBegin: () => touches.pressBegan(),
+      onActivate: event => touches.pressHeld(event),
     },
   };
 }
@@ -77,9 +78,9 @@ export function useViewGestures(input: InputQueue): ComposedGesture {
     usePanGesture(pan),
     usePinchGesture(pinch),
   );
-  return useCompetingGestures(
-    steering,
+  // A long press does not compete: it would cancel a drag whose moves come late.
+  return useSimultaneousGestures(
+    useCompetingGestures(steering, useTapGesture(tap)),
     useLongPressGesture(longPress),
-    useTapGesture(tap),
   );
 }

@@ -24,6 +24,7 @@ export class TouchInterpreter {
   private finger: ScreenPoint | null = null;
   private pinch: { at: ScreenPoint; scale: number; fingers: number } | null =
     null;
+  private steered = false;
 
   constructor(private readonly send: (input: Input) => void) {}
 
@@ -35,6 +36,7 @@ export class TouchInterpreter {
 
   /** The recogniser counts from here, so the way from the touch has to be made up. */
   panRecognised(pan: PanReport): void {
+    this.steered = true;
     if (pan.numberOfPointers === 1) {
       this.origin = {
         x: pan.x - pan.translationX,
@@ -68,6 +70,7 @@ export class TouchInterpreter {
       this.pinchEnded();
     }
     if (numberOfPointers >= 2) {
+      this.steered = true;
       const at = { x: focalX, y: focalY };
       this.send({
         type: 'pinch',
@@ -85,6 +88,19 @@ export class TouchInterpreter {
       this.pinch = null;
       this.send({ type: 'pinch', phase: 'end', at, scale });
     }
+  }
+
+  pressBegan(): void {
+    this.steered = false;
+  }
+
+  /** After a slow frame the press's timer runs before the moves that wait, so they get one frame to arrive. */
+  pressHeld({ x, y }: ScreenPoint): void {
+    requestAnimationFrame(() => {
+      if (!this.steered) {
+        this.send({ type: 'longPress', at: { x, y } });
+      }
+    });
   }
 
   private drag(
