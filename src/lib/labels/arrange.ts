@@ -121,6 +121,8 @@ class Arrangement {
 
   constructor(
     private readonly stage: Stage,
+    /** As planned, on the screen or just off it. */
+    private readonly planned: ShownLabel[],
     private readonly earlier: Map<string, ShownLabel> | null,
   ) {}
 
@@ -140,7 +142,7 @@ class Arrangement {
     }
     const options = label.poses
       .map(pose => posed(label, pose, label.dot, this.stage))
-      .filter(option => this.isInRoom(option))
+      .filter(option => this.isInRoom(option) && !this.isPromised(option))
       .map(option => {
         const held = this.isHeld(option);
         const blockers = this.blockers(option, held ? TOUCHING : COMFORTABLE);
@@ -157,6 +159,20 @@ class Arrangement {
       this.shown.push(option);
       blockers.forEach(other => this.showOtherwise(other, false));
     }
+  }
+
+  /** A lesser summit keeps out of room that is planned for another, or it would blink when that one comes. */
+  private isPromised(label: ShownLabel): boolean {
+    const { x, y } = label.dot;
+    return (
+      label.subject.role === 'summit' &&
+      this.planned.some(
+        other =>
+          other.subject !== label.subject &&
+          other.pose.sky &&
+          clash(label, other, other.dot.x - x, other.dot.y - y, TOUCHING),
+      )
+    );
   }
 
   /** It hung this way in the last frame. */
@@ -187,12 +203,13 @@ export function arrange(
   stage: Stage,
   earlier: ShownLabel[] | null,
 ): ShownLabel[] {
-  const arrangement = new Arrangement(
-    stage,
-    earlier && new Map(earlier.map(label => [label.subject.id, label])),
-  );
   const near = nearScreen(plan, stage);
   stack(near);
+  const arrangement = new Arrangement(
+    stage,
+    near,
+    earlier && new Map(earlier.map(label => [label.subject.id, label])),
+  );
   const inView = near.filter(({ dot, leaderBottomPt }) =>
     stage.shows({ x: dot.x, y: dot.y + leaderBottomPt }),
   );
