@@ -48,8 +48,7 @@ export function worldWidthM(lat: number): number {
 
 /** The same column, brought back across the 180° meridian. */
 export function wrapTileX(x: number, z: number): number {
-  const columns = 2 ** z;
-  return ((x % columns) + columns) % columns;
+  return x & ((1 << z) - 1);
 }
 
 export function tileAt({ lat, lon }: LatLon, z: number): TileId {

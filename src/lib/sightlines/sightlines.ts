@@ -2,6 +2,7 @@ import {
   apparentSlope,
   bearingDeg,
   distanceM,
+  EARTH_RADIUS_M,
   RAD_PER_DEG,
   VIEW_RANGE_M,
   type GeoPoint,
@@ -48,7 +49,10 @@ export interface Target {
 export function targetsBySector(eye: GeoPoint, places: Place[]): Target[][] {
   const sectors: Target[][] = Array.from({ length: SECTORS }, () => []);
   for (const place of places) {
-    const awayM = distanceM(eye, place);
+    // Most villages are out of reach by their latitude alone, which is quick to see.
+    const northM = Math.abs(place.lat - eye.lat) * RAD_PER_DEG * EARTH_RADIUS_M;
+    const awayM =
+      northM < REACH_M[place.kind] ? distanceM(eye, place) : Infinity;
     if (awayM > UNDERFOOT_M && awayM < REACH_M[place.kind]) {
       const bearing = bearingDeg(eye, place);
       sectors[Math.floor(bearing / SECTOR_DEG) % SECTORS].push({

@@ -37,7 +37,7 @@ export interface SurveyOptions {
 }
 
 /** The skyline only tells labels where the sky is. It reads the picture's tiles, but sparsely. */
-const SKYLINE_FINENESS = { ...STANDARD, samplesPerCell: 0.25, nearStep: 0.2 };
+const SKYLINE_FINENESS = { ...STANDARD, samplesPerCell: 0.2, nearStep: 0.2 };
 
 /** How much further than the farthest skyline a first look searches for names. */
 const BEYOND_SKYLINE = 1.2;
