@@ -1,4 +1,4 @@
-import { deflateSync, inflateSync } from 'fflate';
+import { deflateSync, inflateSync, strFromU8 } from 'fflate';
 
 /** What a kind of chunk looks like from outside. */
 export interface ChunkFormat {
@@ -74,8 +74,30 @@ export function unseal(format: ChunkFormat, bytes: Uint8Array): Uint8Array {
   }
   const length = viewOf(bytes).getUint32(LENGTH_AT, true);
   checkLength(format, length);
-  // Given a buffer, fflate never allocates a larger one.
-  return inflateSync(bytes.subarray(CONTENT_AT), {
-    out: new Uint8Array(length),
-  });
+  try {
+    // Given a buffer, fflate never allocates a larger one.
+    return inflateSync(bytes.subarray(CONTENT_AT), {
+      out: new Uint8Array(length),
+    });
+  } catch {
+    throw damaged(format, 'it does not inflate');
+  }
+}
+
+/** The caller checks the shape. */
+export function unsealJson(format: ChunkFormat, bytes: Uint8Array): unknown {
+  const content = unseal(format, bytes);
+  try {
+    return JSON.parse(strFromU8(content));
+  } catch {
+    throw damaged(format, 'it is not JSON');
+  }
+}
+
+export function isText(value: unknown): boolean {
+  return typeof value === 'string';
+}
+
+export function isTextOrNull(value: unknown): boolean {
+  return value === null || isText(value);
 }

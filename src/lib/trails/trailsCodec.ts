@@ -1,6 +1,20 @@
-import { strFromU8, strToU8 } from 'fflate';
-import { seal, unseal, type ChunkFormat } from '../pack/envelope';
-import { columnOf, nodeOf, rowOf, type Edge, type Way } from './network';
+import { strToU8 } from 'fflate';
+import {
+  damaged,
+  isTextOrNull,
+  seal,
+  unsealJson,
+  type ChunkFormat,
+} from '../pack/envelope';
+import { GRADES } from './grade';
+import {
+  columnOf,
+  GRID_STEPS,
+  nodeOf,
+  rowOf,
+  type Edge,
+  type Way,
+} from './network';
 
 const FORMAT: ChunkFormat = {
   name: 'trails chunk',
@@ -36,15 +50,53 @@ export function encodeTrails(edges: Edge[]): Uint8Array {
   return seal(FORMAT, strToU8(JSON.stringify(content)));
 }
 
+const WAY_KINDS: Way['kind'][] = ['trail', 'street', 'road'];
+
+function isSoundWay(way: Way | null): boolean {
+  return (
+    way !== null &&
+    isTextOrNull(way.name) &&
+    isTextOrNull(way.ref) &&
+    GRADES.includes(way.grade) &&
+    WAY_KINDS.includes(way.kind) &&
+    typeof way.isDrawn === 'boolean' &&
+    typeof way.isOffGround === 'boolean'
+  );
+}
+
+/** A negative length would send the route search round in circles. */
+function isSound(content: Content | null): content is Content {
+  return (
+    Array.isArray(content?.ways) &&
+    content.ways.every(isSoundWay) &&
+    Array.isArray(content.edges) &&
+    content.edges.every(
+      numbers =>
+        Array.isArray(numbers) &&
+        numbers.length >= 6 &&
+        numbers.length % 2 === 0 &&
+        numbers.every(Number.isSafeInteger) &&
+        numbers[0] in content.ways &&
+        numbers[1] >= 0,
+    )
+  );
+}
+
 export function decodeTrails(bytes: Uint8Array): Edge[] {
-  const { ways, edges }: Content = JSON.parse(strFromU8(unseal(FORMAT, bytes)));
+  const content = unsealJson(FORMAT, bytes) as Content | null;
+  if (!isSound(content)) {
+    throw damaged(FORMAT, 'it holds something other than trails');
+  }
   let node = 0;
-  return edges.map(numbers => {
+  return content.edges.map(numbers => {
     const nodes = [];
     for (let at = 2; at < numbers.length; at += 2) {
       node += nodeOf(numbers[at], numbers[at + 1]);
+      if (node < 0 || node >= GRID_STEPS * GRID_STEPS) {
+        throw damaged(FORMAT, 'a trail leaves the map');
+      }
       nodes.push(node);
     }
-    return { way: ways[numbers[0]], nodes, lengthM: numbers[1] / 10 };
+    return { way: content.ways[numbers[0]], nodes, lengthM: numbers[1] / 10 };
   });
 }
