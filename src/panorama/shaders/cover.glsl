@@ -24,7 +24,7 @@ vec3 meadowColour(Ground ground, Detail detail, float overTreesM) {
   vec3 grass = mix(lush, srgb(0x9A9466), parched);
   vec3 desert = mix(srgb(0xB89E78), srgb(0xA07F60), ramp(-0.6, 0.6, detail.broad + 0.4 * detail.beds));
   float dry = ramp(0.15, 0.85, dryness + 0.2 * dryness * (detail.medium + ground.convexity));
-  return mix(grass, desert, dry) * (1.0 + 0.05 * detail.broad + 0.08 * detail.fine + 0.09 * detail.grain);
+  return mix(grass, desert, dry) * (1.0 + 0.05 * detail.broad + 0.09 * detail.fine + 0.14 * detail.grain);
 }
 
 void addForest(inout Cover cover, Ground ground, Detail detail, float overTreesM, float slopeDeg) {
@@ -62,22 +62,34 @@ void addStone(inout Cover cover, Ground ground, Detail detail, Surroundings arou
   cover.colour = mix(cover.colour, tint * rubble * (1.0 + 0.15 * detail.fine + 0.13 * detail.grain), scree);
   cover.roughness += scree * (0.02 * detail.rolling + mix(0.04, 0.07, near) * detail.broken);
 
+#ifndef DRAFT
+  float stony = resolved(2.0, ground.pixelM) * ramp(-100.0, 400.0, overTreesM);
+  if (stony > 0.0) {
+    // Boulders lie in drifts. Each is lit on top, and dark where it meets the ground.
+    vec2 cell = ground.position / 7.0;
+    float smallest = 0.62 - 0.2 * scree - 0.3 * detail.medium;
+    float boulder = stony * ramp(smallest, smallest + 0.04, noiseAt(cell).w);
+    float foot = stony * ramp(smallest, smallest + 0.1, noiseAt(cell + 0.22 * normalize(ground.view.xy)).w);
+    cover.colour = mix(cover.colour * (1.0 - 0.55 * foot), tint * rubble * (1.1 + 0.3 * detail.grain), boulder);
+  }
+#endif
+
   float bareness = 5.0 * ramp(100.0, 900.0, overTreesM) - 11.0 * ramp(300.0, -300.0, overTreesM);
   float rock = ramp(34.0, 40.0, slopeDeg + bareness + 7.0 * detail.medium + 5.0 * detail.ribs + 2.0 * ground.convexity);
-  vec3 stone = mix(srgb(0x6C6E70), srgb(0x877E6E), ramp(-0.7, 0.7, detail.broad + 0.5 * detail.beds));
-  stone *= 1.0 + 0.15 * detail.medium + 0.11 * detail.beds + 0.08 * detail.ribs + 0.1 * detail.ledges;
+  vec3 stone = mix(srgb(0x66686B), srgb(0x847C6D), ramp(-0.7, 0.7, detail.broad + 0.5 * detail.beds));
+  stone *= 1.0 + 0.15 * detail.medium + 0.11 * detail.beds + 0.13 * detail.ribs + 0.1 * detail.ledges;
   cover.colour = mix(cover.colour, tint * stone, rock);
-  cover.roughness = mix(cover.roughness, 0.17 * detail.broken, rock);
+  cover.roughness = mix(cover.roughness, 0.22 * detail.broken, rock);
 }
 
 void addSnowAndIce(inout Cover cover, Ground ground, Detail detail, Surroundings around, float slopeDeg) {
   float shadyM = -200.0 * poleward * ground.rise.y;
   float overLineM = ground.heightM - snowLineM + 200.0 * detail.broad + 110.0 * detail.medium;
   float lyingM = overLineM + shadyM - 60.0 * ground.convexity - 110.0 * detail.ribs;
-  float holdsDeg = mix(29.0, 49.0, ramp(-180.0, 620.0, lyingM)) + 5.0 * ramp(30.0, 120.0, ground.pixelM);
+  float holdsDeg = mix(30.0, 52.0, ramp(-180.0, 600.0, lyingM)) + 7.0 * ramp(8.0, 40.0, ground.pixelM) * ramp(300.0, 1000.0, lyingM);
   float ledges = (4.0 * detail.beds + 8.0 * detail.ledges) * ramp(28.0, 42.0, slopeDeg);
   float shedsDeg = min(slopeDeg, 49.0) + 8.0 * detail.ribs + 6.0 * detail.medium + 10.0 * detail.fine + 5.0 * detail.grain + ledges + ground.convexity;
-  float snow = ramp(-30.0, 30.0, lyingM) * ramp(3.5, -3.0, shedsDeg - holdsDeg);
+  float snow = ramp(-70.0, -10.0, lyingM - 150.0 * ramp(1500.0, 300.0, ground.rangeM)) * ramp(3.5, -3.0, shedsDeg - holdsDeg);
 
   float tooSteep = ramp(1.15, 1.7, length(ground.rise) + 0.4 * detail.medium);
   float ice = ramp(0.44, 0.56, ground.ice + (0.2 * detail.medium + 0.1 * detail.fine) * ramp(0.0, 0.2, ground.ice) - 0.6 * tooSteep);

@@ -155,7 +155,7 @@ Detail detailOn(Ground ground) {
   Detail detail = Detail(0.0, 0.0, 0.0, 0.0, vec3(0.0), vec3(0.0), 0.0, vec2(0.0), 0.0, 0.0, vec2(0.0), 0.0);
 #ifndef DRAFT
   float facing = abs(dot(normalize(vec3(-ground.rise, 1.0)), ground.view));
-  addOctaves(detail, ground, ground.pixelM * pow(max(facing, 0.03), -0.33));
+  addOctaves(detail, ground, ground.pixelM * pow(max(facing, 0.03), -0.22));
   addRibs(detail, ground);
   addBeds(detail, ground);
   addHummocks(detail, ground);

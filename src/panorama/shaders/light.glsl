@@ -34,7 +34,7 @@ vec3 litLand(Ground ground, Detail detail, Surroundings around, Cover cover, flo
   // The last light reddens on its way down the mountain.
   vec3 tint = mix(vec3(1.0), mix(vec3(0.7, 0.55, 0.7), vec3(1.05, 1.35, 1.0), ramp(-100.0, 1200.0, ground.heightM - snowLineM)), dusk);
 
-  float open = 0.92 + 0.2 * around.relief + 0.13 * clamp(ground.convexity, -1.0, 1.0) * (1.0 - 0.6 * cover.white) + 0.13 * detail.ribs - 0.25 * detail.hollow;
+  float open = 0.92 + 0.2 * around.relief + 0.13 * clamp(ground.convexity, -1.0, 1.0) * (1.0 - 0.6 * cover.white) + 0.18 * detail.ribs - 0.25 * detail.hollow;
   vec2 bearing = normalize(sun.xy);
   // The sky is brighter on the sun's side, which models the land in shadow too.
   float sideways = dot(normal.xy, vec2(-bearing.y, bearing.x)) * (0.2 * (1.0 - behind) - 0.55 * dusk * behind);

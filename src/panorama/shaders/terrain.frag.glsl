@@ -29,12 +29,12 @@ vec3 shade(uvec4 seen, vec2 angles, float mist) {
   float sunny = max(night, ramp(-0.55, 0.55, around.clearance + 0.4 * detail.ribs + 0.3 * detail.medium));
   vec3 lit = mix(litLand(ground, detail, around, cover, sunny), litWater(ground, detail, sunny), cover.water);
   vec3 colour = throughHaze(softened(lit), ground);
-  return mix(colour, max(colour, nearHaze * 1.2), 0.33 * mist);
+  return mix(colour, max(colour, nearHaze * 1.2), 0.28 * mist);
 }
 
 vec3 inked(vec3 colour, float ink, uvec4 seen) {
   float rangeM = uintBitsToFloat(seen.x);
-  float strength = mix(0.66, 0.28, ramp(5e3, 90e3, rangeM)) * ramp(260e3, 130e3, rangeM);
+  float strength = mix(0.74, 0.28, ramp(5e3, 90e3, rangeM)) * ramp(260e3, 130e3, rangeM);
   return colour * mix(vec3(1.0), vec3(0.26, 0.31, 0.42), ink * strength);
 }
 
