@@ -35,7 +35,7 @@ export async function loadAreaServices({
   presence,
   relief,
 }: AreaSurroundings): Promise<AreaServices> {
-  const store = new AreaStore(repository, files);
+  const store = new AreaStore(repository, files, relief.catalogue);
   await store.load();
   const imagery = new Imagery(repository.tileSources, {
     store,

@@ -38,7 +38,8 @@ const NO_BYTES = { bytesTotal: 0, bytesDone: 0 };
 export class AreaStore {
   /** Replaced, never changed, as is the catalogue. */
   areas: Area[] = [];
-  catalogue: Catalogue = {};
+  /** The stored chunks, over those that ship with the app. */
+  catalogue: Catalogue;
   /** Grows whenever the stored imagery may have changed. */
   tilesEdition = 0;
   /** Set when the records cannot be used; nothing is then written or deleted. */
@@ -50,7 +51,10 @@ export class AreaStore {
   constructor(
     private readonly repository: Repository,
     private readonly files: ChunkFiles,
-  ) {}
+    private readonly shipped: Catalogue = {},
+  ) {
+    this.catalogue = shipped;
+  }
 
   readonly subscribe = (listener: () => void): StopListening =>
     this.events.on('change', listener);
@@ -63,7 +67,7 @@ export class AreaStore {
   async load(): Promise<void> {
     try {
       this.areas = await this.repository.areas.list();
-      this.catalogue = await this.repository.chunks.catalogue();
+      this.catalogue = await this.readCatalogue();
     } catch (error) {
       this.areas = [];
       this.problem =
@@ -239,9 +243,18 @@ export class AreaStore {
     }
   }
 
+  /** The few shipped keys join the many stored ones: a copy of those would freeze the screen. */
+  private async readCatalogue(): Promise<Catalogue> {
+    const catalogue = await this.repository.chunks.catalogue();
+    for (const [key, revision] of Object.entries(this.shipped)) {
+      catalogue[key] ??= revision;
+    }
+    return catalogue;
+  }
+
   private async refresh(): Promise<void> {
     const stored = await this.repository.areas.list();
-    this.catalogue = await this.repository.chunks.catalogue();
+    this.catalogue = await this.readCatalogue();
     const bytes = new Map(stored.map(area => [area.id, area]));
     this.areas = this.areas.map(area =>
       areaOf(area, bytes.get(area.id) ?? NO_BYTES),

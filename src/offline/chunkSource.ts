@@ -11,8 +11,6 @@ export interface WorldRelief {
 
 /** The view's `ChunkSource`: the downloaded chunks, over the relief that ships with the app. */
 export class DeviceChunkSource {
-  private merged: { from: Catalogue; catalogue: Catalogue } | null = null;
-
   constructor(
     private readonly store: AreaStore,
     private readonly files: ChunkFiles,
@@ -20,11 +18,7 @@ export class DeviceChunkSource {
   ) {}
 
   catalogue(): Catalogue {
-    const from = this.store.catalogue;
-    if (this.merged?.from !== from) {
-      this.merged = { from, catalogue: { ...this.relief.catalogue, ...from } };
-    }
-    return this.merged.catalogue;
+    return this.store.catalogue;
   }
 
   onChange(listener: () => void): StopListening {
@@ -38,7 +32,7 @@ export class DeviceChunkSource {
   }
 
   async read(key: ChunkKey): Promise<string> {
-    const id = this.store.catalogue[key];
+    const id = this.storedId(key);
     if (!id) {
       if (key in this.relief.catalogue) {
         return (await this.relief.load())[key];
@@ -54,10 +48,15 @@ export class DeviceChunkSource {
   }
 
   reportDamaged(key: ChunkKey): void {
-    const id = this.store.catalogue[key];
+    const id = this.storedId(key);
     if (id) {
       this.drop(id);
     }
+  }
+
+  private storedId(key: ChunkKey): ContentId | undefined {
+    const id = this.store.catalogue[key];
+    return id === this.relief.catalogue[key] ? undefined : id;
   }
 
   private drop(id: ContentId): void {

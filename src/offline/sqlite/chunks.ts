@@ -3,6 +3,7 @@ import type { ContentId } from '../../lib/downloads/contentId';
 import type { AreaId } from '../../lib/pack/area';
 import { parseChunkKey } from '../../lib/pack/chunkKey';
 import type { AreaChunk } from '../../lib/records';
+import { pause } from '../pause';
 import {
   PACK_ORIGIN,
   type ChunkRecords,
@@ -12,6 +13,9 @@ import {
 export const FORGET_UNNEEDED: SqlStatement = [
   'DELETE FROM chunks WHERE id NOT IN (SELECT chunk_id FROM area_chunks)',
 ];
+
+/** About 20 areas. The screen draws between parsing a longer one and sending it to the page. */
+const LONG_CATALOGUE_CHARS = 600_000;
 
 type ChunkRow = ListedChunk & { position: number; done: number };
 
@@ -156,7 +160,11 @@ export function chunkRecords(database: SqlAccess): ChunkRecords {
            WHERE done AND origin = ? AND area_id = coalesce(?, area_id) GROUP BY key)`,
         [origin, areaId ?? null],
       );
-      return JSON.parse(json);
+      const catalogue = JSON.parse(json);
+      if (json.length > LONG_CATALOGUE_CHARS) {
+        await pause(0);
+      }
+      return catalogue;
     },
 
     async storageUse() {
