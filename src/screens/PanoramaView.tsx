@@ -11,6 +11,7 @@ import { SkyStatusBar } from '../components/panorama/SkyStatusBar';
 import { StandInScene } from '../components/panorama/StandInScene';
 import { StoppedNotice } from '../components/panorama/StoppedNotice';
 import { TouchSurface } from '../components/panorama/TouchSurface';
+import { useOpenTask } from '../components/panorama/useOpenTask';
 import { ViewButtons } from '../components/panorama/ViewButtons';
 import { ViewpointCorner } from '../components/panorama/ViewpointCorner';
 import { Welcome } from '../components/panorama/Welcome';
@@ -31,6 +32,8 @@ export function PanoramaView(): ReactElement {
   const host = usePanoramaHost();
   const page = useWatched(host.link.state);
   const barActions = useBarActions();
+  const task = useOpenTask();
+  const docked = task !== null && task !== 'route';
   const [hasViewpoint, setHasViewpoint] = useState(host.viewpoint !== null);
   const [hasTerrain, setHasTerrain] = useState(hasViewpoint);
   useSkyGrid();
@@ -68,20 +71,28 @@ export function PanoramaView(): ReactElement {
               <ImportNotice />
               <LocatePrompt />
               <AreaBanner />
-              <RouteResult />
+              {task !== 'tour' && <RouteResult />}
             </>
           }
           headline={!hasViewpoint && <Welcome />}
           corner={
             <>
-              <TrailLegend />
-              <TourPlayer />
-              <PhotoCard />
+              {!task && <TrailLegend />}
               <ViewpointCorner />
-              <ImageryCredit />
             </>
           }
-          buttons={<ViewButtons hasView={hasViewpoint && !stopped} />}
+          dock={
+            docked && (
+              <>
+                <PhotoCard />
+                <TourPlayer />
+              </>
+            )
+          }
+          credit={<ImageryCredit />}
+          buttons={
+            <ViewButtons hasView={hasViewpoint && !stopped} docked={docked} />
+          }
           barActions={barActions}
         />
       </PageDisplay>

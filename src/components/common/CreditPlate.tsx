@@ -35,7 +35,7 @@ const useStyles = themed(palette => ({
   plate: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
-    marginTop: space.s / 2,
+    marginTop: space.s,
     paddingHorizontal: space.s,
     paddingVertical: space.s / 4,
     borderRadius: space.s,

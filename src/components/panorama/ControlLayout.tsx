@@ -4,7 +4,8 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import { space } from '../../styles/tokens';
+import { MIN_TOUCH_PT, space } from '../../styles/tokens';
+import { PRIMARY_BUTTON_PT } from '../common/FloatingButton';
 import type { BarAction } from './barActions';
 import { CardStack } from './CardStack';
 import { IconBar } from './IconBar';
@@ -18,6 +19,9 @@ interface ControlLayoutProps {
   headline: ReactNode;
   /** Bottom left. */
   corner: ReactNode;
+  /** The controls of a tour or photo: lowest of all, to leave the middle of the view free. */
+  dock: ReactNode;
+  credit: ReactNode;
   /** Bottom right. */
   buttons: ReactNode;
   barActions: BarAction[];
@@ -32,21 +36,32 @@ export function useLandscape(): boolean {
   return width > height;
 }
 
+/** An upright screen with height to spare, also for its size of text. */
+export function useRoomy(): boolean {
+  const { width, height } = useSafeAreaFrame();
+  const { top, bottom } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  return (
+    width <= height && (height - top - bottom) / fontScale >= ROOMY_HEIGHT_PT
+  );
+}
+
 /** Every control has a box of its own in one flex layout, so that none can cover another. */
 export function ControlLayout({
   status,
   notices,
   headline,
   corner,
+  dock,
+  credit,
   buttons,
   barActions,
 }: ControlLayoutProps): ReactElement {
   const { width, height } = useSafeAreaFrame();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
   const landscape = useLandscape();
   const safeHeight = height - top - bottom;
-  const roomy = !landscape && safeHeight / fontScale >= ROOMY_HEIGHT_PT;
+  const roomy = useRoomy();
 
   const spring = (
     <View style={[styles.through, styles.spring]}>{headline}</View>
@@ -60,6 +75,12 @@ export function ControlLayout({
   );
   const statusStack = (
     <View style={[styles.through, styles.status]}>{status}</View>
+  );
+  const foot = (
+    <View style={[styles.through, styles.foot]}>
+      {dock && <CardStack style={styles.dock}>{dock}</CardStack>}
+      {credit}
+    </View>
   );
   const bar = (
     <IconBar
@@ -81,7 +102,7 @@ export function ControlLayout({
       {landscape ? bar : statusStack}
       <View style={[styles.through, styles.fill]}>
         {roomy && sky}
-        <View style={[styles.through, styles.row, !roomy && styles.fill]}>
+        <View style={[styles.through, styles.row, !roomy && styles.middle]}>
           <View style={[styles.through, styles.fill, styles.low]}>
             {!roomy && sky}
             <View
@@ -89,13 +110,17 @@ export function ControlLayout({
             >
               {corner}
             </View>
+            {landscape && foot}
           </View>
           <View style={[styles.through, styles.side]}>
-            {landscape && statusStack}
+            {landscape && (
+              <CardStack style={styles.sideStatus}>{statusStack}</CardStack>
+            )}
             <View style={[styles.through, styles.spring]} />
             {buttons}
           </View>
         </View>
+        {!landscape && foot}
       </View>
       {!landscape && bar}
     </View>
@@ -107,12 +132,20 @@ const styles = StyleSheet.create({
   safeArea: { position: 'absolute', padding: space.gutter, gap: space.gutter },
   row: { flexDirection: 'row', gap: space.gutter },
   fill: { flex: 1 },
+  // The sensor and location buttons keep their room, whatever is docked.
+  middle: {
+    flex: 1,
+    minHeight: MIN_TOUCH_PT + space.gutter + PRIMARY_BUTTON_PT,
+  },
   low: { justifyContent: 'flex-end' },
   corner: { maxWidth: WIDEST_NOTICE_PT, gap: space.s },
   // What the user has just opened comes before the notices, but leaves them a sign.
   yielding: { maxHeight: '80%' },
+  foot: { flexShrink: 1, maxWidth: WIDEST_NOTICE_PT },
+  dock: { marginTop: space.gutter / 2, marginBottom: -space.gutter / 2 },
   spring: { flexGrow: 1 },
-  side: { maxWidth: '45%', alignItems: 'flex-end' },
+  side: { maxWidth: '40%', alignItems: 'flex-end' },
   status: { maxWidth: '100%', alignItems: 'flex-end', gap: space.s },
+  sideStatus: { alignSelf: 'stretch', marginBottom: 0 },
   notices: { maxWidth: WIDEST_NOTICE_PT },
 });

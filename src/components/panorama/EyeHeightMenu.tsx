@@ -70,7 +70,7 @@ const useStyles = themed(palette => ({
   choices: { flexDirection: 'row', flexWrap: 'wrap' },
   choice: {
     flexGrow: 1,
-    minWidth: MIN_TOUCH_PT + space.gutter,
+    minWidth: MIN_TOUCH_PT + space.s,
     alignItems: 'center',
     gap: INSET_PT,
     paddingVertical: space.s,

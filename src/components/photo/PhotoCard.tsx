@@ -16,7 +16,6 @@ import { AppText } from '../common/AppText';
 import { FloatingCard } from '../common/FloatingCard';
 import { IconButton } from '../common/IconButton';
 import { PillButton } from '../common/PillButton';
-import { CardStack } from '../panorama/CardStack';
 import { NudgePair } from './NudgePair';
 
 interface HeaderProps {
@@ -99,21 +98,19 @@ export function PhotoCard(): ReactElement | null {
   const placement = useWatched(usePhotoPlacer().placement);
   return (
     placement && (
-      <CardStack>
-        <FloatingCard testID="photo-card" style={styles.card}>
-          {placement.kind === 'placed' ? (
-            <Alignment {...placement} />
-          ) : (
-            <Unlocated />
-          )}
-        </FloatingCard>
-      </CardStack>
+      <FloatingCard testID="photo-card" style={styles.card}>
+        {placement.kind === 'placed' ? (
+          <Alignment {...placement} />
+        ) : (
+          <Unlocated />
+        )}
+      </FloatingCard>
     )
   );
 }
 
 const styles = StyleSheet.create({
-  // Narrow edges let the six buttons share a row on a 360 pt phone.
+  // Narrow edges let the six buttons share a row on a 320 pt phone.
   card: { padding: space.s / 2, gap: 0 },
   header: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1, paddingStart: space.s, paddingVertical: space.s / 2 },

@@ -6,7 +6,7 @@ import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { usePanorama } from '../../context/PanoramaContext';
 import { useRouting } from '../../context/RoutingContext';
-import { useTours } from '../../context/ToursContext';
+import { useTourGuide, useTours } from '../../context/ToursContext';
 import type { GeoPoint, LatLon } from '../../lib/geodesy/earth';
 import type { Viewpoint } from '../../lib/viewpoint';
 import { useAppNavigation } from '../../navigation/routes';
@@ -37,6 +37,7 @@ export function useSpotActions(
   const panorama = usePanorama();
   const routing = useRouting();
   const tours = useTours();
+  const guide = useTourGuide();
   const target: LatLon = { lat: position.lat, lon: position.lon };
 
   const action = (
@@ -58,7 +59,11 @@ export function useSpotActions(
     action('addMarker', MapPinPlus, () =>
       navigation.navigate('MarkerForm', { position, name }),
     ),
-    action('routeHere', Route, () => routing.routeTo(target)),
+    action('routeHere', Route, () => {
+      // The route's card would wait unseen behind a tour.
+      guide.stop();
+      routing.routeTo(target);
+    }),
     ...(orbits ? [action('orbit', Orbit, () => tours.orbit(position))] : []),
     action('viewFromHere', Eye, () =>
       panorama.move({

@@ -23,52 +23,54 @@ export function TourPlayer(): ReactElement | null {
   }
   const { kind, name, playing, speed } = ride;
   const orbits = kind === 'orbit';
-  return (
-    <FloatingCard testID={`${kind}-player`} style={styles.card}>
-      <View style={styles.row}>
-        <AppText
-          variant={orbits ? 'note' : 'heading'}
-          numberOfLines={orbits ? undefined : 1}
-          style={styles.name}
-        >
-          {orbits ? t('orbit.hint') : name}
+  const close = (
+    <IconButton
+      icon={X}
+      label={orbits ? t('orbit.stop') : t('player.close')}
+      testID={`${kind}-close`}
+      onPress={guide.stop}
+    />
+  );
+  if (orbits) {
+    return (
+      <FloatingCard testID="orbit-player" style={[styles.card, styles.row]}>
+        <AppText variant="note" style={styles.name}>
+          {t('orbit.hint')}
         </AppText>
-        <IconButton
-          icon={X}
-          label={orbits ? t('orbit.stop') : t('player.close')}
-          testID={`${kind}-close`}
-          onPress={guide.stop}
+        {close}
+      </FloatingCard>
+    );
+  }
+  return (
+    <FloatingCard testID="tour-player" style={styles.card}>
+      <View style={styles.row}>
+        <AppText variant="label" numberOfLines={2} style={styles.name}>
+          {name}
+        </AppText>
+        <SpeedChoice
+          current={speed}
+          onChoose={chosen => guide.setSpeed(chosen)}
         />
+        {close}
       </View>
-      {!orbits && (
-        <View style={[styles.row, styles.controls]}>
-          <View style={styles.seek}>
-            <SeekBar />
-          </View>
-          <View style={[styles.row, styles.transport]}>
-            <IconButton
-              icon={playing ? Pause : Play}
-              label={playing ? t('player.pause') : t('player.play')}
-              testID="tour-play"
-              onPress={() => guide.setPlaying(!playing)}
-            />
-            <SpeedChoice
-              current={speed}
-              onChoose={chosen => guide.setSpeed(chosen)}
-            />
-          </View>
+      <View style={styles.row}>
+        <IconButton
+          icon={playing ? Pause : Play}
+          label={playing ? t('player.pause') : t('player.play')}
+          testID="tour-play"
+          onPress={() => guide.setPlaying(!playing)}
+        />
+        <View style={styles.seek}>
+          <SeekBar />
         </View>
-      )}
+      </View>
     </FloatingCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignSelf: 'stretch', padding: space.s / 2, gap: 0 },
+  card: { padding: space.s / 2, gap: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  name: { flex: 1, paddingStart: space.s },
-  // Side by side where there is room, as in landscape.
-  controls: { flexWrap: 'wrap' },
-  seek: { flexGrow: 100, flexBasis: 170 },
-  transport: { flexGrow: 1, justifyContent: 'space-between' },
+  name: { flex: 1, paddingStart: space.s, paddingEnd: space.s / 2 },
+  seek: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import { formatDistance } from '../../lib/format';
 import { trailTitle } from '../../lib/trails/network';
 import type { Route } from '../../lib/trails/route';
 import { ListRow } from '../common/ListRow';
+import { useRoomy } from '../panorama/ControlLayout';
 import { GradeSwatch } from './GradeSwatch';
 
 interface RouteSegmentsProps {
@@ -18,8 +19,13 @@ export function RouteSegments({ route }: RouteSegmentsProps): ReactElement {
   const { t } = useTranslation('trails');
   const { units, language } = useSettings().settings;
   const tours = useTours();
+  const roomy = useRoomy();
   return (
-    <ScrollView nestedScrollEnabled persistentScrollbar style={styles.list}>
+    <ScrollView
+      nestedScrollEnabled
+      persistentScrollbar
+      style={roomy ? styles.tall : styles.short}
+    >
       {route.segments.map(segment => {
         const { grade, isRoad, distanceM, firstPoint } = segment;
         const name =
@@ -44,5 +50,8 @@ export function RouteSegments({ route }: RouteSegmentsProps): ReactElement {
   );
 }
 
-// Two rows and part of a third, which shows that it scrolls.
-const styles = StyleSheet.create({ list: { maxHeight: 156 } });
+// Each cuts through a row, which shows that it scrolls.
+const styles = StyleSheet.create({
+  tall: { maxHeight: 156 },
+  short: { maxHeight: 96 },
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../../context/SettingsContext';
@@ -11,6 +11,8 @@ import { AppText } from '../common/AppText';
 
 interface RouteSummaryProps {
   query: RouteQuery;
+  /** Buttons, beside the headline. */
+  children: ReactNode;
 }
 
 /** A gap between a route's end and the place asked for is named from this size. */
@@ -50,15 +52,26 @@ function useSummary({ start, from, to, outcome }: RouteQuery): string[] {
   ];
 }
 
-export function RouteSummary({ query }: RouteSummaryProps): ReactElement {
+export function RouteSummary({
+  query,
+  children,
+}: RouteSummaryProps): ReactElement {
   const [headline, ...notes] = useSummary(query);
   return (
     <View testID="route-summary" aria-live="polite" style={styles.summary}>
-      <AppText variant="heading" role="heading">
-        {headline}
-      </AppText>
+      <View style={styles.head}>
+        <AppText variant="heading" role="heading" style={styles.headline}>
+          {headline}
+        </AppText>
+        {children}
+      </View>
       {notes.map(note => (
-        <AppText key={note} variant="small" tone="secondary">
+        <AppText
+          key={note}
+          variant="small"
+          tone="secondary"
+          style={styles.note}
+        >
           {note}
         </AppText>
       ))}
@@ -67,5 +80,8 @@ export function RouteSummary({ query }: RouteSummaryProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1, gap: 2, paddingVertical: space.gutter },
+  summary: { paddingStart: space.m, paddingBottom: space.s },
+  head: { flexDirection: 'row', alignItems: 'center' },
+  headline: { flex: 1, paddingVertical: space.s / 2 },
+  note: { paddingEnd: space.m },
 });

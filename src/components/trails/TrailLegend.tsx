@@ -2,19 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDrapedLines } from '../../context/DrapedLinesContext';
-import { useTourGuide } from '../../context/ToursContext';
 import { useWatched } from '../../hooks/useWatched';
 import { space } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { FloatingCard } from '../common/FloatingCard';
 import { GradeSwatch } from './GradeSwatch';
 
-/** The colours of the trails round the viewpoint. It is absent where there are none, and on a tour. */
+/** The colours of the trails round the viewpoint. It is absent where there are none. */
 export function TrailLegend(): ReactElement | null {
   const { t } = useTranslation('trails');
   const grades = useWatched(useDrapedLines().gradesNear);
-  const ride = useWatched(useTourGuide().ride);
-  if (grades.length === 0 || ride?.kind === 'tour') {
+  if (grades.length === 0) {
     return null;
   }
   const spoken = grades.map(grade => t(`grade.${grade}`)).join(', ');
