@@ -1,9 +1,8 @@
 import { TouchInterpreter } from '../../src/host/touchInterpreter';
-import type { Input } from '../../src/lib/camera/input';
 
 function record(play: (touches: TouchInterpreter) => void) {
   const steps: string[] = [];
-  const describe = (input: Input) =>
+  const describe = input =>
     'phase' in input &&
     steps.push(`${input.type} ${input.phase} ${input.at.x}`);
   play(new TouchInterpreter(describe));

@@ -1,5 +1,6 @@
-import type { GesturePhase, Input } from '../lib/camera/input';
+import type { GesturePhase } from '../lib/camera/input';
 import type { ScreenPoint } from '../lib/camera/look';
+import type { InputQueue } from './inputQueue';
 
 /** What the recognisers report, as far as it is used here. */
 interface PanReport extends ScreenPoint {
@@ -26,7 +27,7 @@ export class TouchInterpreter {
     null;
   private steered = false;
 
-  constructor(private readonly send: (input: Input) => void) {}
+  constructor(private readonly send: InputQueue['push']) {}
 
   /** The drag starts with the touch, which stops a view that is still coasting. */
   touched({ x, y }: ScreenPoint): void {
