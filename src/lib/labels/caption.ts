@@ -52,6 +52,8 @@ const MAX_TEXT_SCALE = 1.5;
 /** A longer name is shortened; the cap in points fits it on a small phone at any text size. */
 const MAX_NAME_EMS = 19;
 const MAX_NAME_PT = 280;
+/** A marker without room for its name is not drawn, so the name must fit between a small phone's controls. */
+const MAX_MARKER_PT = 140;
 /** A plate stands out by itself, so a summit's text on it is smaller. */
 const PLATE_TEXT_SHARE = 0.9;
 /** Captions kept; a long flight passes any number of places. */
@@ -97,7 +99,12 @@ export class Captions {
     const { language, units } = this.wording;
     const font = this.scaled(NAME_FONTS[role]);
     if (typeof title === 'string') {
-      return { name: this.nameLine(title, font), height: null, spoken: title };
+      const roomPt = role === 'marker' ? MAX_MARKER_PT : MAX_NAME_PT;
+      return {
+        name: this.nameLine(title, font, roomPt),
+        height: null,
+        spoken: title,
+      };
     }
     const name = displayName(title, language);
     const eleM = title.elevationM ?? anchor?.eleM;
@@ -116,8 +123,8 @@ export class Captions {
     return { ...font, sizePt: font.sizePt * this.textScale };
   }
 
-  private nameLine(name: string, font: Font): TextLine {
-    const maxPt = Math.min(MAX_NAME_PT, MAX_NAME_EMS * font.sizePt);
+  private nameLine(name: string, font: Font, roomPt = MAX_NAME_PT): TextLine {
+    const maxPt = Math.min(roomPt, MAX_NAME_EMS * font.sizePt);
     let text = name;
     let widthPt = this.measure(text, font);
     while (widthPt > maxPt) {
