@@ -255,6 +255,17 @@ it('opens every screen, each with status icons that suit its ground', async () =
   }
 });
 
+it('asks for a route from the point menu, and shows its card', async () => {
+  await start(AT_GORNERGRAT);
+  finishPicture();
+  const point = { lat: 45.99, lon: 7.7, eleM: 2500 };
+  act(() => page().say({ type: 'groundPressed', point }));
+  await pass(50);
+  fireEvent.press(screen.getByTestId('spot-routeHere'));
+  await pass(50);
+  expect(screen.getByTestId('route-result')).toBeOnTheScreen();
+});
+
 it('names an error in rendering, and recovers', () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
   let broken = true;

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
-import { StatusBar } from 'react-native';
+import { useLandscape } from '../components/panorama/ControlLayout';
 import { APP_NAME } from '../config';
 import { Info } from '../screens/Info';
 import { Layers } from '../screens/Layers';
@@ -51,15 +51,26 @@ function useNavigationTheme(): Theme {
 
 export function Screens(): ReactElement {
   const theme = useNavigationTheme();
+  const landscape = useLandscape();
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
       documentTitle={DOCUMENT_TITLE}
     >
-      <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="View" component={PanoramaView} />
+      {/* iOS asks the stack's top screen about the status bar, so StatusBar would do nothing. */}
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          statusBarStyle: theme.dark ? 'light' : 'dark',
+          statusBarHidden: false,
+        }}
+      >
+        <Stack.Screen
+          name="View"
+          component={PanoramaView}
+          options={{ statusBarStyle: 'light', statusBarHidden: landscape }}
+        />
         <Stack.Screen name="Search" component={PlaceSearch} />
         <Stack.Screen name="Layers" component={Layers} />
         <Stack.Screen

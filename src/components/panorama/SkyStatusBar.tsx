@@ -1,19 +1,11 @@
 import type { ReactElement } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useViewOnTop } from '../../navigation/routes';
-import { useLandscape } from './ControlLayout';
 
-/** White status icons over a faint shade, which keeps them readable against snow. */
+/** A faint shade, which keeps the white status icons readable against snow. */
 export function SkyStatusBar(): ReactElement {
   const { top } = useSafeAreaInsets();
-  const landscape = useLandscape();
-  const onTop = useViewOnTop();
-  return (
-    <View style={[styles.shade, { height: top * 1.5 }]}>
-      {onTop && <StatusBar barStyle="light-content" hidden={landscape} />}
-    </View>
-  );
+  return <View style={[styles.shade, { height: top * 1.5 }]} />;
 }
 
 const styles = StyleSheet.create({
