@@ -1,7 +1,7 @@
 import { DEFAULT_LOOK } from '../../src/lib/camera/look';
 import { LookController } from '../../src/lib/camera/lookController';
 
-export const STILL = { x: 0, y: 0 };
+const STILL = { x: 0, y: 0 };
 
 /** A controller with its own clock. */
 export function controls(look = {}, screen = { widthPt: 390, heightPt: 844 }) {

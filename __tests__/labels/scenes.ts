@@ -17,7 +17,7 @@ import type { Outlook, Sight } from '../../src/lib/sightlines/sight';
 export const EYE: GeoPoint = { lat: 46, lon: 8, eleM: 3000 };
 
 /** The fonts' mean letter widths. */
-export const measure: MeasureText = (text, font) =>
+const measure: MeasureText = (text, font) =>
   Array.from(text).length *
   font.sizePt *
   (font.face === 'heading' ? 0.6 : 0.52);
@@ -147,7 +147,7 @@ export function outlookOf(sights: Sight[], floorDeg = 0, eye = EYE): Outlook {
   };
 }
 
-export function randomNumbers(seed: number, count: number): number[] {
+function randomNumbers(seed: number, count: number): number[] {
   return fc
     .sample(fc.noBias(fc.nat(9_999)), { seed, numRuns: count })
     .map(n => n / 10_000);

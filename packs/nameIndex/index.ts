@@ -8,7 +8,7 @@ import { readChiefTowns } from './chiefTowns';
 const WORLD_ID = `world-${NAME_INDEX_VERSION}-`;
 
 /** The small file beside an index that names its content. Android ships it too. */
-export function nameIndexIdFile(indexFile: string): string {
+function nameIndexIdFile(indexFile: string): string {
   return `${indexFile}.id`;
 }
 

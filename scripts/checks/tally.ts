@@ -4,7 +4,7 @@ export interface Tally {
   skipped: number;
 }
 
-export const NOTHING: Tally = { passed: 0, failed: 0, skipped: 0 };
+const NOTHING: Tally = { passed: 0, failed: 0, skipped: 0 };
 
 export function sum(tallies: Tally[]): Tally {
   return tallies.reduce(

@@ -2,8 +2,6 @@ import { open, type DB } from '@op-engineering/op-sqlite';
 import { ensureOfflineFolder } from './files';
 import type { SqlDatabase, SqlReader, SqlValue } from './sqlDatabase';
 
-export type { SqlDatabase, SqlReader } from './sqlDatabase';
-
 function readerOf(connection: DB): SqlReader {
   return {
     async query<Row>(sql: string, params?: SqlValue[]): Promise<Row[]> {

@@ -4,8 +4,6 @@ import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type { SqlDatabase, SqlReader, SqlValue } from './sqlDatabase';
 import { overSqlJs } from './sqlJs';
 
-export type { SqlDatabase, SqlReader } from './sqlDatabase';
-
 const images = createStore('databases', 'images');
 let loadingEngine: Promise<SqlJsStatic> | undefined;
 

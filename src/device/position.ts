@@ -1,16 +1,17 @@
 import Geolocation, {
   type GeolocationError,
-  type GeolocationOptions,
   type GeolocationResponse,
 } from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
 import { fixFromReading, type PositionListener } from './positionReading';
 
+type RequestSettings = Parameters<typeof Geolocation.getCurrentPosition>[2];
+
 const android = Platform.OS === 'android';
 
 const INDOOR_EVERY_MS = 10_000;
 /** A single request cannot be cancelled, so it is kept short. */
-const INDOOR_REQUEST: GeolocationOptions = {
+const INDOOR_REQUEST: RequestSettings = {
   enableHighAccuracy: false,
   maximumAge: INDOOR_EVERY_MS,
   timeout: 5000,
@@ -45,7 +46,7 @@ function report(
 
 /** Android only: on iOS a single request stops the watch. Its failure changes nothing. */
 function requestOnce(
-  options: GeolocationOptions,
+  options: RequestSettings,
   listener: PositionListener,
 ): void {
   Geolocation.getCurrentPosition(

@@ -4,7 +4,7 @@ import type { RouteOutcome } from '../lib/trails/route';
 import type { PageLink } from './pageLink';
 
 /** Further than this from the target, the user is planning and not setting out. */
-export const USER_IS_NEAR_M = 30_000;
+const USER_IS_NEAR_M = 30_000;
 
 export interface RouteQuery {
   start: 'user' | 'viewpoint';

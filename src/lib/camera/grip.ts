@@ -9,7 +9,7 @@ import {
 import { focalLengthPt, toVector, unproject } from './projection';
 
 /** Short of the vertical, where a level view has no heading. */
-export const MAX_PITCH_DEG = 89;
+const MAX_PITCH_DEG = 89;
 
 export interface Turn {
   headingDeg: number;

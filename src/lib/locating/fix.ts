@@ -15,7 +15,7 @@ export interface Fix extends LatLon {
 export const CURRENT_FOR_MS = 60_000;
 
 /** A fix less accurate than this may be on the wrong side of a ridge. */
-export const POOR_ACCURACY_M = 100;
+const POOR_ACCURACY_M = 100;
 
 /** A fix from the future is one from before the clock was put back: its age is unknown. */
 export function isCurrent(fix: Fix, nowMs: number): boolean {

@@ -10,9 +10,9 @@ import {
 } from './state';
 
 /** After this long without a fix, other ways forward are offered. */
-export const PATIENCE_MS = 10_000;
+const PATIENCE_MS = 10_000;
 /** A running receiver that has given nothing for this long has lost the sky. */
-export const LOST_AFTER_MS = 30_000;
+const LOST_AFTER_MS = 30_000;
 
 /** How the search for the user's position stands. */
 export type Reception =

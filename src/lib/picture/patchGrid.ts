@@ -25,7 +25,7 @@ export function densityFor(camera: Camera, pixelRatio: number): number {
 }
 
 /** The number of strips round the circle that gives at least this many pixels to a radian. */
-export function stripsFor(pixelsPerRad: number): number {
+function stripsFor(pixelsPerRad: number): number {
   const exact = (2 * Math.PI * pixelsPerRad) / PATCH_INNER_PX;
   const step = Math.ceil(Math.log(exact) / Math.log(GRID_RATIO) - 0.25);
   return Math.max(4, Math.round(GRID_RATIO ** step));

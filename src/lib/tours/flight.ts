@@ -43,7 +43,7 @@ interface Lift {
 export const STATIONS_PER_S = 4;
 
 /** More than a standing eye is ever raised, so the eye stays put when a flight ends. */
-export const CLEARANCE_M = 80;
+const CLEARANCE_M = 80;
 /** The sightline passes this far over the ground beside the eye, and less towards the focus. */
 const SIGHT_MARGIN_M = 30;
 /** Nearer to the focus than this share of the way, a mere bump would send the eye sky-high. */
