@@ -31,7 +31,7 @@ const CODECS = {
       cover: new Uint8Array(NODES),
     }),
     decode: decodeHeightTile,
-    use(tile) {
+    consume(tile) {
       expect([tile.heightsM.length, tile.cover.length]).toEqual([NODES, NODES]);
       prepareTile({ z: 10, x: 530, y: 360 }, tile);
     },
@@ -41,7 +41,7 @@ const CODECS = {
       placeNamed('Horn', { altNames: ['Corno'], names: { de: 'Horn' } }),
     ]),
     decode: decodePlaces,
-    use(places) {
+    consume(places) {
       rowBatchesOf('names/8/133/91', places);
       for (const place of places) {
         expect(typeof displayName(place, 'de')).toBe('string');
@@ -59,7 +59,7 @@ const CODECS = {
       ),
     ),
     decode: decodeTrails,
-    use(edges) {
+    consume(edges) {
       for (const { way, nodes, lengthM } of edges) {
         expect(typeof trailTitle(way)).toBe('string');
         expect(GRADES).toContain(way.grade);
@@ -115,7 +115,7 @@ function misshapen(value): unknown[] {
 
 describe.each(Object.entries(CODECS))(
   'a %s is refused by name, or is sound,',
-  (name, { whole, decode, use }) => {
+  (name, { whole, decode, consume }) => {
     const format = { name, tag: whole[0], version: 1, maxContentBytes: 1e7 };
     const content = unseal(format, whole);
     const deflated = whole.subarray(10);
@@ -127,7 +127,7 @@ describe.each(Object.entries(CODECS))(
       } catch (error) {
         return expect(String(error)).toContain(name);
       }
-      use(decoded);
+      consume(decoded);
     }
 
     it.each([
