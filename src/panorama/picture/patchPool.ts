@@ -1,8 +1,8 @@
 import { PATCH_PX } from '../../lib/picture/patchGrid';
 import { newPicture, type Gl } from '../gl';
 
-/** 256 KB each. Enough for a whole turn at ordinary zoom, and the coarse ring. */
-const CAPACITY = 320;
+/** 256 KB each. Enough for a whole turn at ordinary zoom, also in a deep valley, and the coarse ring. */
+const CAPACITY = 400;
 
 export interface Patch {
   texture: WebGLTexture;

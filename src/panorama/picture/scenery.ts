@@ -49,7 +49,7 @@ const PATCHES_ON_SCREEN = 100;
 const PATCHES_AHEAD = 200;
 /** A viewer who has looked half way round gets the rest of the circle, if it fits. */
 const STRIPS_KEPT_ALL_ROUND = 56;
-const PATCHES_ALL_ROUND = 280;
+const PATCHES_ALL_ROUND = 360;
 const RUNS_AT_ONCE = 2;
 const FADE_MS = 240;
 const GLIMPSED = { ...STANDARD, samplesPerCell: 0.6, nearStep: 0.035 };

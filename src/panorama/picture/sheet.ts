@@ -40,6 +40,7 @@ function withGutter(rect: AngleRect, rows: number): AngleRect {
 export class Sheet implements Picture {
   released = false;
   private readonly patches = new Map<number, Patch>();
+  private readonly seen = new Set<number>();
   private readonly ordered = new Set<number>();
   /** For each strip where it is known, the first row that is all sky. */
   private readonly skyRows = new Map<number, number>();
@@ -54,9 +55,8 @@ export class Sheet implements Picture {
     return this.patches.size;
   }
 
-  /** How many strips have been shaded up to the sky. */
   get stripsSeen(): number {
-    return this.skyRows.size;
+    return this.seen.size;
   }
 
   cover(region: AngleRect, pieces: Piece[]): AngleRect[] {
@@ -145,6 +145,7 @@ export class Sheet implements Picture {
     const patch = this.pool.take(() => this.patches.delete(key));
     this.patches.set(key, patch);
     this.ordered.delete(key);
+    this.seen.add(this.wrapped(spot.strip));
     return patch.texture;
   }
 
